@@ -1,0 +1,39 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+/** The name prefixes of packages that ship only ES modules, JSX or Flow, which Jest cannot load. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@notifee',
+  '@sentry',
+  '@shopify/flash-list',
+  'birpc',
+  'lucide-react-native',
+  'mime',
+  'uuid',
+];
+
+function createProject(platform, preset) {
+  const [transformer, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  const babelTransform = [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/ui', '<rootDir>/mobile', '<rootDir>/test'],
+    testMatch: [
+      '<rootDir>/{ui,mobile}/**/*.test.{ts,tsx}',
+      '<rootDir>/test/{ui,phone}/**/*.test.{ts,tsx}',
+    ],
+    transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios', getIOSPreset()), createProject('android', getAndroidPreset())],
+  // The first test of a file also pays for transforming the modules that React Native loads lazily.
+  testTimeout: 120_000,
+};
