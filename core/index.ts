@@ -1,9 +1,15 @@
 // Types and pure rules. `createEngine` is exported from `@sidehop/core/engine`, so that an
 // interface whose engine runs in another process does not bundle one.
 
+export * from './crash/scrubCrashEvent';
+export * from './discovery/parseAddress';
 export type * from './discovery/types';
+export * from './engine/commandNames';
+export * from './engine/initialState';
 export type * from './engine/types';
+export * from './history/category';
 export * from './history/types';
+export { parseDeviceName } from './identity/deviceName';
 export * from './identity/types';
 export type * from './interfaces/clock';
 export type * from './interfaces/crashReporter';
@@ -25,4 +31,5 @@ export * from './support/page';
 export * from './support/readQueue';
 export * from './support/systemClock';
 export * from './transfer/types';
+export * from './trust/assessTrust';
 export type * from './trust/types';

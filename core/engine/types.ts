@@ -46,6 +46,8 @@ export interface SettingsCommands {
   completeWelcome(): Promise<void>;
   setDeviceName(name: string): Promise<void>;
   setScanSeconds(scanSeconds: number): Promise<void>;
+  /** Sets the port to listen on, from the next `startReceiving`. Scans probe it too. */
+  setPort(port: number): Promise<void>;
   /** Keeps the current directory if `downloadDir` cannot be opened. */
   setDownloadDir(downloadDir: string): Promise<void>;
   /** Reads the download directory's availability and free space again. */

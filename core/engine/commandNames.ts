@@ -1,0 +1,50 @@
+import type { EngineCommands } from './types';
+
+export type EngineCommandName = keyof EngineCommands;
+
+// A record, because the compiler rejects a missing key and would accept a missing array element.
+const COMMAND_NAME_SET: Record<EngineCommandName, true> = {
+  completeWelcome: true,
+  setDeviceName: true,
+  setScanSeconds: true,
+  setPort: true,
+  setDownloadDir: true,
+  refreshDownloadDirectory: true,
+  regenerateIdentity: true,
+  renameDevice: true,
+  untrustDevice: true,
+  forgetDevice: true,
+  refreshNetwork: true,
+  startScan: true,
+  stopScan: true,
+  reconnectDevice: true,
+  cancelReconnection: true,
+  probeAddress: true,
+  addSources: true,
+  addText: true,
+  getSelectionEntries: true,
+  removeSelectionEntry: true,
+  clearSelection: true,
+  sendFiles: true,
+  submitPin: true,
+  sendRemaining: true,
+  startReceiving: true,
+  stopReceiving: true,
+  restartListener: true,
+  trustSender: true,
+  setRowSelected: true,
+  setSkipExisting: true,
+  acceptRequest: true,
+  declineRequest: true,
+  getTransferRows: true,
+  cancelTransfer: true,
+  dismissTransfer: true,
+  queryReceivedFiles: true,
+  findMissingFiles: true,
+  readReceivedText: true,
+  deleteReceivedFiles: true,
+  removeReceivedFiles: true,
+  retryStartup: true,
+};
+
+export const ENGINE_COMMAND_NAMES = Object.keys(COMMAND_NAME_SET) as EngineCommandName[];
