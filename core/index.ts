@@ -27,6 +27,7 @@ export type * from './send/types';
 export type * from './settings/types';
 export * from './support/async';
 export * from './support/bytes';
+export * from './support/cryptoProvider';
 export * from './support/page';
 export * from './support/readQueue';
 export * from './support/systemClock';
