@@ -1,0 +1,55 @@
+// The gallery page's entry point. The screenshot runner drives it through `window.gallery`.
+
+import { SidehopApp } from '@sidehop/ui';
+import { flushSync } from 'react-dom';
+import { createRoot } from 'react-dom/client';
+
+import { createScriptedEngine } from './engine/scriptedEngine';
+import { setFontScale } from './fontScale';
+import { GALLERY_SERVICES } from './platformServices';
+import { GALLERY_STATES } from './states';
+
+/** Layout events and list measurements follow a render by a few frames. */
+const STABLE_FRAME_COUNT = 6;
+const MAX_FRAME_COUNT = 180;
+
+const root = createRoot(document.getElementById('root') as HTMLElement);
+
+function listStates() {
+  return Object.entries(GALLERY_STATES).map(([name, { steps = [], isMain = false }]) => ({
+    name,
+    steps,
+    isMain,
+  }));
+}
+
+function renderState(name: string): void {
+  const galleryState = GALLERY_STATES[name];
+  if (!galleryState) throw new Error(`The gallery has no state "${name}".`);
+  const engine = createScriptedEngine(galleryState);
+  const services = { ...GALLERY_SERVICES, ...galleryState.services };
+  flushSync(() => root.render(null));
+  flushSync(() => root.render(<SidehopApp engine={engine} platformServices={services} />));
+}
+
+async function waitUntilStable(): Promise<void> {
+  let stableFrameCount = 0;
+  const observer = new MutationObserver(() => (stableFrameCount = 0));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
+    await document.fonts.ready;
+    await new Promise(requestAnimationFrame);
+    if (++stableFrameCount === STABLE_FRAME_COUNT) break;
+  }
+  observer.disconnect();
+}
+
+const gallery = { listStates, renderState, setFontScale, waitUntilStable };
+
+declare global {
+  interface Window {
+    gallery: typeof gallery;
+  }
+}
+
+window.gallery = gallery;

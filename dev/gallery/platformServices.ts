@@ -1,0 +1,35 @@
+import {
+  JsStackNavigator,
+  PopoverContextMenu,
+  type Permissions,
+  type PermissionStatus,
+  type PlatformServices,
+} from '@sidehop/ui';
+
+import { version } from '../../package.json';
+import { SampleThumbnail } from './SampleThumbnail';
+
+/** Every picker is cancelled, and every other service succeeds without an effect. */
+export const GALLERY_SERVICES: PlatformServices = {
+  appVersion: version,
+  StackNavigator: JsStackNavigator,
+  ContextMenu: PopoverContextMenu,
+  Thumbnail: SampleThumbnail,
+  pickFiles: () => Promise.resolve([]),
+  pickDirectories: () => Promise.resolve([]),
+  pickPhotos: () => Promise.resolve({ sources: [], failedCount: 0 }),
+  pickDownloadDirectory: () => Promise.resolve(null),
+  openFile: () => Promise.resolve(true),
+  shareFiles: () => Promise.resolve(),
+  readClipboard: () => Promise.resolve(''),
+  writeClipboard: () => Promise.resolve(),
+};
+
+/** Returns permissions that all have `status`, before and after a request. */
+export function createPermissions(status: PermissionStatus): Permissions {
+  return {
+    getStatus: () => Promise.resolve(status),
+    requestPermission: () => Promise.resolve(status),
+    openSystemSettings: () => Promise.resolve(),
+  };
+}

@@ -1,0 +1,6 @@
+import type { GalleryStates } from '../types';
+import { RECEIVE_STATES } from './receive';
+
+export const GALLERY_STATES: GalleryStates = {
+  ...RECEIVE_STATES,
+};
