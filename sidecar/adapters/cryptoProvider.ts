@@ -1,0 +1,5 @@
+import crypto from 'node:crypto';
+
+import { createCryptoProvider } from '@sidehop/core';
+
+export const nodeCryptoProvider = createCryptoProvider(crypto);
