@@ -2,6 +2,7 @@
 // interface whose engine runs in another process does not bundle one.
 
 export * from './crash/scrubCrashEvent';
+export * from './crash/sentryReporter';
 export * from './discovery/parseAddress';
 export type * from './discovery/types';
 export * from './engine/commandNames';
