@@ -35,6 +35,9 @@ export const MAX_LOCKOUT_MS = 30 * MINUTE_MS;
 
 // Uploads
 export const CHUNK_BYTES = MIB;
+/** Files up to this size are read and saved whole, in batches. */
+export const MAX_SMALL_FILE_BYTES = 256 * KIB;
+export const MAX_BATCH_FILE_COUNT = 128;
 export const CONNECT_TIMEOUT_MS = 4 * SECOND_MS;
 export const STALL_TIMEOUT_MS = 5 * SECOND_MS;
 export const RECONNECT_INTERVAL_MS = 250;

@@ -35,3 +35,23 @@ export function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array<Arr
   }
   return bytes;
 }
+
+/** Splits `chunks` into the first `byteCount` bytes and the rest, without a copy. */
+export function splitChunks(
+  chunks: readonly Uint8Array[],
+  byteCount: number,
+): [head: Uint8Array[], tail: Uint8Array[]] {
+  const head: Uint8Array[] = [];
+  const tail: Uint8Array[] = [];
+  let remainingBytes = byteCount;
+  for (const chunk of chunks) {
+    if (remainingBytes >= chunk.length) head.push(chunk);
+    else if (remainingBytes <= 0) tail.push(chunk);
+    else {
+      head.push(chunk.subarray(0, remainingBytes));
+      tail.push(chunk.subarray(remainingBytes));
+    }
+    remainingBytes -= chunk.length;
+  }
+  return [head, tail];
+}

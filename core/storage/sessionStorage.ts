@@ -1,0 +1,75 @@
+import type { TransferContext } from '../engine/context';
+import { MAX_SMALL_FILE_BYTES } from '../protocol/constants';
+import { SidehopError } from '../protocol/errors';
+import { splitPath } from '../protocol/relativePath';
+import type { OfferedFile } from '../protocol/schemas';
+import { convertToText } from '../support/bytes';
+import type { DiskBacklog } from './diskBacklog';
+import type { FileWriter } from './fileWriter';
+import { LargeFileWriter } from './largeFileWriter';
+import { OutputDirectory } from './outputDirectory';
+import { SmallFileBatcher } from './smallFileBatcher';
+import { SmallFileWriter } from './smallFileWriter';
+
+const PART_PREFIX_RANDOM_BYTES = 6;
+
+/** One session's use of the download directory. */
+export class SessionStorage {
+  private readonly batcher: SmallFileBatcher;
+  private readonly directories = new Map<string, Promise<OutputDirectory>>();
+  private partCount = 0;
+
+  private constructor(
+    private readonly context: TransferContext,
+    private readonly backlog: DiskBacklog,
+    private readonly root: OutputDirectory,
+    private readonly partPrefix: string,
+  ) {
+    this.batcher = new SmallFileBatcher(context.adapters.downloadStorage);
+  }
+
+  static async open(context: TransferContext, backlog: DiskBacklog): Promise<SessionStorage> {
+    const { adapters } = context;
+    const { uri } = await context.openDownloadRoot();
+    const randomBytes = adapters.cryptoProvider.getRandomBytes(PART_PREFIX_RANDOM_BYTES);
+    const partPrefix = `sidehop-${convertToText(randomBytes, 'hex')}-`;
+    await context.recordPartPrefix(uri, partPrefix);
+    return new SessionStorage(context, backlog, new OutputDirectory(adapters, uri, ''), partPrefix);
+  }
+
+  getFreeBytes(): Promise<number | null> {
+    return this.context.adapters.downloadStorage.getFreeBytes(this.root.uri);
+  }
+
+  openDirectory(directoryPath: string): Promise<OutputDirectory> {
+    let directory = this.directories.get(directoryPath);
+    if (!directory) {
+      directory = this.backlog.trackTask(this.root.openDescendant(directoryPath));
+      this.directories.set(directoryPath, directory);
+    }
+    return directory;
+  }
+
+  createWriter(directory: OutputDirectory, file: OfferedFile): FileWriter {
+    this.partCount += 1;
+    const target = {
+      directory,
+      segment: splitPath(file.relativePath).name,
+      partName: `${this.partPrefix}${this.partCount}.part`,
+      modifiedAt: file.modifiedAt === null ? null : Math.round(file.modifiedAt),
+    };
+    return file.size <= MAX_SMALL_FILE_BYTES
+      ? new SmallFileWriter(this.batcher, this.backlog, target)
+      : new LargeFileWriter(this.context.adapters.downloadStorage, this.backlog, target);
+  }
+
+  /** Drops the small files that still wait for the disk, so that a cancel acts at once. */
+  cancelQueuedFiles(): void {
+    this.batcher.rejectQueuedFiles(new SidehopError('cancelled', 'The session was cancelled'));
+  }
+
+  /** Call only when no `.part` file remains: otherwise the next launch must look for them. */
+  forgetPartPrefix(): Promise<void> {
+    return this.context.forgetPartPrefix(this.partPrefix);
+  }
+}
