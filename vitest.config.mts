@@ -25,6 +25,16 @@ export default defineConfig({
       },
       {
         test: {
+          name: 'native',
+          include: ['test/native/**/*.test.ts'],
+          // V8's optimizing compiler needs gigabytes of memory for the tree-sitter grammars.
+          execArgv: ['--liftoff-only'],
+          testTimeout: 300_000,
+          hookTimeout: 1_200_000,
+        },
+      },
+      {
+        test: {
           name: 'lan',
           include: ['test/lan/**/*.test.ts'],
           testTimeout: 300_000,
