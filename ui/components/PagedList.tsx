@@ -1,0 +1,108 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardSegment } from '../primitives';
+import { ScrollArea } from '../primitives/page';
+import { PAGE_MARGIN } from '../theme';
+import { PAGE_ROW_COUNT, useRowWindow, type RowSource } from './useRowWindow';
+
+/** FlashList lays out every index that it is given, so the limit doubles as the end comes near. */
+const INITIAL_ROW_LIMIT = 1000;
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+
+interface RowPosition<Row> {
+  isFirst: boolean;
+  isLast: boolean;
+  previousRow: Row | undefined;
+  nextRow: Row | undefined;
+}
+
+interface PagedListProps<Row> extends RowSource<Row> {
+  renderRow: (row: Row, position: RowPosition<Row>) => ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Fills the space below `header` when there are no rows. */
+  empty?: ReactNode;
+  bottomInset?: number;
+}
+
+/** A virtualized list of any length that holds only the rows near the visible ones. */
+export function PagedList<Row>({
+  renderRow,
+  header,
+  footer,
+  empty,
+  bottomInset = 0,
+  ...source
+}: PagedListProps<Row>) {
+  const listRef = useRef<FlashListRef<number>>(null);
+  const [pageIndex, setPageIndex] = useState(0);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const rowWindow = useRowWindow(source, pageIndex);
+  const totalCount = rowWindow?.totalCount ?? 0;
+  const rowCount = Math.min(totalCount, rowLimit);
+  const indices = useMemo(() => Array.from({ length: rowCount }, (_, index) => index), [rowCount]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setPageIndex(0);
+  }, [source.queryKey]);
+
+  const trackVisibleRows = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
+      const firstIndex = viewableItems[0]?.index;
+      if (typeof firstIndex === 'number') setPageIndex(Math.floor(firstIndex / PAGE_ROW_COUNT));
+    },
+    [],
+  );
+
+  function renderItem({ index }: { index: number }) {
+    const getRow = (rowIndex: number) => rowWindow?.rows[rowIndex - rowWindow.offset];
+    const row = getRow(index);
+    const edges = { isFirst: index === 0, isLast: index === totalCount - 1 };
+    if (row === undefined)
+      return (
+        <CardSegment {...edges}>
+          <View style={styles.pendingRow} />
+        </CardSegment>
+      );
+    return renderRow(row, { ...edges, previousRow: getRow(index - 1), nextRow: getRow(index + 1) });
+  }
+
+  if (rowWindow?.totalCount === 0 && empty) {
+    return (
+      <ScrollArea contentContainerStyle={{ paddingBottom: bottomInset }}>
+        {header}
+        {empty}
+      </ScrollArea>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={indices}
+      renderItem={renderItem}
+      ListHeaderComponent={<>{header}</>}
+      ListFooterComponent={<>{footer}</>}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={trackVisibleRows}
+      onEndReached={() => setRowLimit(Math.max(rowLimit, 2 * rowCount))}
+      onEndReachedThreshold={5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottomInset }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pendingRow: { height: 62 } });

@@ -1,0 +1,10 @@
+export { AppIcon } from './artwork/AppIcon';
+export { DeviceArtwork } from './artwork/DeviceArtwork';
+export { FileArtwork } from './artwork/FileArtwork';
+export { CountdownPill, useRemainingSeconds } from './countdown';
+export { EmptyState } from './EmptyState';
+export { FileListRow } from './FileListRow';
+export { FingerprintCard } from './FingerprintCard';
+export { PagedList } from './PagedList';
+export { ConcentricRings, DeviceDisc, PulseRings } from './rings';
+export { TrustedBadge } from './TrustedBadge';

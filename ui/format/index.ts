@@ -1,0 +1,3 @@
+export { formatCount } from '../text/plural';
+export * from './details';
+export * from './quantities';

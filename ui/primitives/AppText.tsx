@@ -1,0 +1,47 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import {
+  MAX_FONT_SCALE,
+  MAX_FONT_SCALE_BY_VARIANT,
+  TEXT_STYLES,
+  useColors,
+  type ColorName,
+  type TextVariant,
+} from '../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Gives every digit the same width, so that a changing number does not shift. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isTabular,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center', maxWidth: '100%' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, useColors } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const CHIP_HEIGHT = 36;
+const HIT_SLOP = (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2;
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One of several exclusive choices. */
+export function Chip({ label, isSelected, onPress }: ChipProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      hitSlop={HIT_SLOP}
+      onPress={onPress}
+      style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}
+    >
+      <AppText variant="caption" color={isSelected ? 'surface' : 'text'}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    justifyContent: 'center',
+    minHeight: CHIP_HEIGHT,
+    marginVertical: HIT_SLOP,
+    paddingHorizontal: 15,
+    borderRadius: CHIP_HEIGHT,
+  },
+});

@@ -1,0 +1,128 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import {
+  CARD_RADIUS,
+  CONTROL_HEIGHT,
+  MAX_FONT_SCALE,
+  TEXT_STYLES,
+  useColors,
+  useLayout,
+} from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
+
+const BORDER_WIDTH = 2;
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  value: string;
+  onChangeText: (value: string) => void;
+  errorMessage?: string | null;
+  hint?: string;
+  icon?: LucideIcon;
+  isLabelHidden?: boolean;
+}
+
+/**
+ * A value that is owned outside a sheet reaches it one commit late, through the portal. A native
+ * input would revert to the old value in between, which moves the cursor and breaks composition.
+ */
+function useMirroredValue(value: string) {
+  const [mirroredValue, setMirroredValue] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setMirroredValue(value);
+  }
+  return [mirroredValue, setMirroredValue] as const;
+}
+
+export function TextField({
+  label,
+  value,
+  onChangeText,
+  errorMessage,
+  hint,
+  icon,
+  isLabelHidden,
+  ...inputProps
+}: TextFieldProps) {
+  const colors = useColors();
+  const { isShort } = useLayout();
+  const [isFocused, setIsFocused] = useState(false);
+  const [mirroredValue, setMirroredValue] = useMirroredValue(value);
+  const validBorderColor = isFocused ? colors.accent : colors.surface;
+  const borderColor = errorMessage ? colors.danger : validBorderColor;
+  const note = errorMessage ?? hint;
+  useAnnouncement(errorMessage);
+
+  function changeValue(newValue: string) {
+    setMirroredValue(newValue);
+    onChangeText(newValue);
+  }
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <AppText variant="caption" color="mutedText" style={styles.inset}>
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.box, { backgroundColor: colors.surface, borderColor }]}>
+        {icon && <Icon icon={icon} color="mutedText" size={20} />}
+        <TextInput
+          accessibilityLabel={label}
+          value={mirroredValue}
+          onChangeText={changeValue}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          placeholderTextColor={colors.mutedText}
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[
+            styles.input,
+            { color: colors.text },
+            inputProps.multiline && { height: isShort ? 96 : 168, verticalAlign: 'top' },
+          ]}
+          {...inputProps}
+        />
+      </View>
+      {note !== undefined && (
+        <AppText
+          variant="detail"
+          color={errorMessage ? 'danger' : 'mutedText'}
+          style={styles.inset}
+        >
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 7 },
+  inset: { paddingHorizontal: 16 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 16 - BORDER_WIDTH,
+    borderRadius: CARD_RADIUS,
+    borderWidth: BORDER_WIDTH,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT - 2 * BORDER_WIDTH,
+    paddingHorizontal: 0,
+    paddingVertical: 12,
+    fontSize: TEXT_STYLES.button.fontSize,
+    // The box's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
