@@ -7,9 +7,11 @@ export default defineConfig({
       {
         test: {
           name: 'node',
+          // The contract suites use the globals, because Jest runs them too.
+          globals: true,
           include: [
             '{core,sidecar,dev,bench}/**/*.test.ts',
-            'test/{acceptance,contracts,engine,device}/**/*.test.ts',
+            'test/{acceptance,contracts,engine,device,sidecar}/**/*.test.ts',
           ],
           testTimeout: 60_000,
           hookTimeout: 60_000,
