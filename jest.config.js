@@ -13,6 +13,7 @@ const UNTRANSPILED_PACKAGES = [
   'birpc',
   'lucide-react-native',
   'mime',
+  'nitro-core',
   'uuid',
 ];
 
