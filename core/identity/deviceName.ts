@@ -9,11 +9,10 @@ const FALLBACK_DEVICE_NAME = 'Sidehop device';
 const FORBIDDEN_PATTERN = /[\p{Cc}\p{Zl}\p{Zp}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
 /** U+2800 is the blank Braille cell, which Unicode classifies as a symbol. */
 const INVISIBLE_PATTERN = /[\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu;
-const APOSTROPHE_PATTERN = /['`\u02bc\u2018\u2019\u2032]/g;
 
 /** Returns one form for names that a person would take for the same name. */
 export function getComparableName(name: string): string {
-  return foldText(name).replace(INVISIBLE_PATTERN, '').replace(APOSTROPHE_PATTERN, '');
+  return foldText(name).replace(INVISIBLE_PATTERN, '');
 }
 
 /** Returns the trimmed name in NFC, or `null` if `text` is blank, too long or unsafe to display. */

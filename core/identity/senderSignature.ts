@@ -33,11 +33,13 @@ export function isSignatureValid(
   receiverFingerprint: string,
   challenge: string,
 ): boolean {
+  const publicKeyPem = extractPublicKey(certPem);
+  if (publicKeyPem === null) return false;
   try {
     return (
       computeFingerprint(cryptoProvider, certPem) === fingerprint &&
       cryptoProvider.verifySignature(
-        extractPublicKey(certPem),
+        publicKeyPem,
         createSignedMessage(receiverFingerprint, challenge),
         convertToBytes(signature, 'base64'),
       )
