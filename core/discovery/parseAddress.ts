@@ -2,14 +2,11 @@ import { z } from 'zod';
 
 import type { Address } from '../interfaces/transport';
 import { DEFAULT_PORT } from '../protocol/constants';
-import { isPrivateIp } from './ipv4';
+import { isPrivateIp, portSchema } from './ipv4';
 
 const ADDRESS_PATTERN = /^(?:https?:\/\/)?(\d{1,3}(?:\.\d{1,3}){3})(?:[: ](\d{1,5}))?(?:\/.*)?$/i;
 
-const addressSchema = z.object({
-  ip: z.ipv4().refine(isPrivateIp),
-  port: z.int().min(1).max(65_535),
-});
+const addressSchema = z.object({ ip: z.ipv4().refine(isPrivateIp), port: portSchema });
 
 /** Keeps a space between two digits: without it, `10.0.0.1 80` would name the host `10.0.0.180`. */
 function normalizeAddressText(addressText: string): string {
