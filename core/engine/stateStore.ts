@@ -9,6 +9,7 @@ type StateKey = keyof EngineState;
 export class StateStore {
   private readonly listeners = new Set<StateListener>();
   private readonly scheduledFields = new Map<StateKey, () => EngineState[StateKey]>();
+  private undeliveredChanges: Partial<EngineState>[] = [];
   private flushTimer: Timer | null = null;
 
   constructor(
@@ -32,13 +33,8 @@ export class StateStore {
     const allChanges = { ...this.takeScheduledChanges(), ...changes };
     if (Object.keys(allChanges).length === 0) return;
     this.state = { ...this.state, ...allChanges };
-    for (const listener of this.listeners) {
-      try {
-        listener(allChanges);
-      } catch (error) {
-        this.reportError(error);
-      }
-    }
+    this.undeliveredChanges.push(allChanges);
+    if (this.undeliveredChanges.length === 1) this.deliverChanges();
   }
 
   /** For frequent changes: `computeValue` runs once per interval, however often this is called. */
@@ -49,6 +45,20 @@ export class StateStore {
 
   flush(): void {
     this.update({});
+  }
+
+  /** A listener may call `update`. Its changes are queued, so all listeners see the same order. */
+  private deliverChanges(): void {
+    for (const changes of this.undeliveredChanges) {
+      for (const listener of this.listeners) {
+        try {
+          listener(changes);
+        } catch (error) {
+          this.reportError(error);
+        }
+      }
+    }
+    this.undeliveredChanges = [];
   }
 
   private takeScheduledChanges(): Partial<EngineState> {

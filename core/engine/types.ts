@@ -67,11 +67,11 @@ export interface DiscoveryCommands {
   stopScan(): Promise<void>;
   /**
    * Finds a saved device: at its last address, by a targeted probe, then by a full scan. Rejects
-   * with `unreachable`, or with `cancelled` after `cancelReconnection`.
+   * with `no_network` or `unreachable`, or with `cancelled` after `cancelReconnection`.
    */
   reconnectDevice(fingerprint: string): Promise<DiscoveredDevice>;
   cancelReconnection(): Promise<void>;
-  /** Probes an address as the user typed it. Rejects with `invalid_address` or `unreachable`. */
+  /** Probes a typed address. Rejects with `invalid_address`, `no_network` or `unreachable`. */
   probeAddress(addressText: string): Promise<DiscoveredDevice>;
 }
 
@@ -144,7 +144,8 @@ export interface HistoryCommands {
 
 /**
  * Arguments and results are JSON-serializable. A command rejects only with a `SidehopError`, and
- * settles after the listeners have received the state changes that it caused.
+ * settles after the listeners have received the state changes that it caused. It waits for
+ * start-up, and rejects with `engine_unavailable` if that failed or the engine has shut down.
  */
 export interface EngineCommands
   extends
