@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-const LOOPBACK_IP = '127.0.0.1';
+export const LOOPBACK_IP = '127.0.0.1';
 
 export interface Exchange {
   url: URL;
