@@ -33,7 +33,8 @@ export interface ScrubbedCrashEvent extends CrashEvent {
 
 const BUNDLE_NAME_PATTERN =
   /(?:^|[/\\ ])(index(?:\.(?:android|ios|windows|macos))?\.bundle|main\.(?:jsbundle|cjs))$/;
-const FUNCTION_NAME_PATTERN = /^[A-Za-z_$][A-Za-z_$.#<> ]{0,100}\d{0,3}$/;
+/** Only the last identifier: V8 may qualify it with a property name, which is data. */
+const FUNCTION_NAME_PATTERN = /(?:^|[. ])([A-Za-z_$][\w$]{0,47})$/;
 const EXCEPTION_TYPE_PATTERN = /^([A-Z][A-Za-z]{0,40})?(Error|Exception)$/;
 
 /**
@@ -43,7 +44,7 @@ const EXCEPTION_TYPE_PATTERN = /^([A-Z][A-Za-z]{0,40})?(Error|Exception)$/;
 function scrubFrame({ filename = '', function: name = '', lineno, colno }: StackFrame) {
   const bundleName = BUNDLE_NAME_PATTERN.exec(filename)?.[1];
   if (bundleName === undefined) return [];
-  const functionName = FUNCTION_NAME_PATTERN.test(name) ? name : '?';
+  const functionName = FUNCTION_NAME_PATTERN.exec(name)?.[1];
   return [{ filename: `app:///${bundleName}`, function: functionName, lineno, colno }];
 }
 

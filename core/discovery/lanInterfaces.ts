@@ -50,3 +50,9 @@ export function findLanInterface(
 ): NetworkInterface | undefined {
   return lanInterfaces.find((lan) => isSameSubnet(lan.ip, ip, lan.prefixLength));
 }
+
+/** A LAN's router may reach other subnets. The only router of a hotspot's host is its carrier. */
+export function isRoutedByLan(lanInterfaces: NetworkInterface[], ip: string): boolean {
+  const hasRouter = lanInterfaces.some((lan) => classifyInterface(lan) !== 'hotspot');
+  return hasRouter || findLanInterface(lanInterfaces, ip) !== undefined;
+}

@@ -1,8 +1,10 @@
 import type { EngineContext } from '../engine/context';
+import type { Address } from '../interfaces/transport';
 import { SidehopError } from '../protocol/errors';
 import { Condition } from '../support/async';
 import type { KnownDevice } from '../trust/types';
 import type { DeviceList } from './deviceList';
+import { isRoutedByLan } from './lanInterfaces';
 import type { NetworkState } from './networkState';
 import { listTargetedAddresses } from './probeOrder';
 import { Prober } from './prober';
@@ -71,7 +73,8 @@ export class Reconnection {
     const addresses = [{ ip: lastIp, port: lastPort }];
     const { ip = lastIp, port = lastPort } = deviceList.findDevice(fingerprint) ?? {};
     if (ip !== lastIp || port !== lastPort) addresses.push({ ip, port });
-    return this.prober.findDevice(fingerprint, addresses);
+    const isRouted = (address: Address) => isRoutedByLan(network.getLanInterfaces(), address.ip);
+    return this.prober.findDevice(fingerprint, addresses.filter(isRouted));
   }
 
   private probeNearbyAddresses(): Promise<DiscoveredDevice | null> {

@@ -18,6 +18,7 @@ const CATEGORY_PATTERNS: [FileCategory, RegExp][] = [
 /** Extensions that people send and the `mime` database lacks. */
 const EXTRA_MIME_TYPES = new Map([
   ['tgz', 'application/gzip'],
+  ['zst', 'application/zstd'],
   ['arw', 'image/x-sony-arw'],
   ['cr2', 'image/x-canon-cr2'],
   ['cr3', 'image/x-canon-cr3'],
