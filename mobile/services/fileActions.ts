@@ -20,7 +20,7 @@ export async function openFile(file: ReceivedFile): Promise<boolean> {
   } catch (error) {
     if (hasNativeCode(error, NO_VIEWER_CODE)) return false;
     // A second tap, while the viewer of the first one starts.
-    if (hasNativeCode(error, 'ERR_ACTIVITY_ALREADY_STARTED')) return true;
+    if (hasNativeCode(error, 'E_ACTIVITY_ALREADY_STARTED')) return true;
     throw error;
   }
 }

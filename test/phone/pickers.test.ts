@@ -1,0 +1,79 @@
+import './native/fileFakes';
+
+import fs from 'node:fs';
+
+import { PermissionsAndroid, Platform } from 'react-native';
+
+import { createPhoneFileSource } from '../../mobile/adapters/phoneFileSource';
+import { pickDirectories, pickDownloadDirectory, pickFiles } from '../../mobile/services/pickers';
+import {
+  createSharedDirectory,
+  listFilePaths,
+  phoneDisk,
+  resetPhoneDisk,
+  writeSharedFile,
+} from './native/phoneDisk';
+import { choosePaths } from './native/pickers';
+
+const requestPermission = jest.spyOn(PermissionsAndroid, 'request');
+
+beforeEach(() => {
+  resetPhoneDisk();
+  requestPermission.mockClear().mockResolvedValue('granted');
+});
+
+it('returns each picked file under its name', async () => {
+  choosePaths(writeSharedFile('Track #3.mp3', 'a'), writeSharedFile('100%.txt', 'b'));
+
+  expect(await pickFiles()).toMatchObject([
+    { kind: 'file', name: 'Track #3.mp3' },
+    { kind: 'file', name: '100%.txt' },
+  ]);
+});
+
+it('lists a picked 6 GB video without copying it', async () => {
+  const path = writeSharedFile('video.mp4', '');
+  fs.truncateSync(path, 6e9);
+  choosePaths(path);
+
+  const [source] = await pickFiles();
+  const { files } = await createPhoneFileSource().listSource(source.uri);
+
+  expect(files).toMatchObject([{ size: 6e9 }]);
+  expect(listFilePaths(phoneDisk.containerPath)).toEqual([]);
+});
+
+it('returns a picked directory under its name', async () => {
+  choosePaths(createSharedDirectory('Trips/Año #1'));
+
+  expect(await pickDirectories()).toMatchObject([{ kind: 'directory', name: 'Año #1' }]);
+});
+
+it.each([
+  { pick: pickFiles, expected: [] },
+  { pick: pickDirectories, expected: [] },
+  { pick: pickDownloadDirectory, expected: null },
+])('resolves a cancelled $pick.name with $expected', async ({ pick, expected }) => {
+  expect(await pick()).toEqual(expected);
+});
+
+if (Platform.OS === 'android') {
+  it.each([
+    { name: 'photo.jpg', expectedCalls: [['android.permission.ACCESS_MEDIA_LOCATION']] },
+    { name: 'notes.txt', expectedCalls: [] },
+  ])('asks for unredacted media only when needed: $name', async ({ name, expectedCalls }) => {
+    choosePaths(writeSharedFile(name, 'abc'));
+
+    await pickFiles();
+
+    expect(requestPermission.mock.calls).toEqual(expectedCalls);
+  });
+} else {
+  it("ends the picker's scoped access to a download directory", async () => {
+    choosePaths(createSharedDirectory('My files'));
+
+    await pickDownloadDirectory();
+
+    expect([...phoneDisk.grantedPaths]).toEqual([]);
+  });
+}
