@@ -22,7 +22,7 @@ export interface HttpRequest extends BodyReader {
 export type HandlerResult = HttpResponse | { deferredResponse: Promise<HttpResponse> };
 
 export interface RequestHandler {
-  handleRequest(request: HttpRequest): Promise<HandlerResult>;
+  handleRequest(request: HttpRequest): HandlerResult | Promise<HandlerResult>;
   createErrorResponse(error: unknown): HttpResponse;
 }
 

@@ -28,10 +28,6 @@ export class ResponseQueue {
     return this.waitForPendingCount(0);
   }
 
-  getPendingCount(): number {
-    return this.slots.length;
-  }
-
   waitForPendingCount(maxCount: number): Promise<void> {
     return this.condition.waitUntil(() => this.slots.length <= maxCount);
   }

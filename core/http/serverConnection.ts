@@ -1,8 +1,9 @@
 import type { Clock } from '../interfaces/clock';
 import type { Connection } from '../interfaces/transport';
-import { HEAD_TIMEOUT_MS } from '../protocol/constants';
+import { CHUNK_BYTES, HEAD_TIMEOUT_MS } from '../protocol/constants';
 import { getErrorCode, SidehopError } from '../protocol/errors';
 import { IdleTimer } from '../support/idleTimer';
+import { discardBody } from './body';
 import { type MessageHead, MessageReader } from './messageReader';
 import {
   type HandlerResult,
@@ -77,22 +78,36 @@ export class ServerConnection implements RequestConnection {
     try {
       result = await this.handler.handleRequest(this.createRequest(head));
     } catch (error) {
+      if (getErrorCode(error) === 'connection_lost') return this.closeAfterResponses();
       result = this.handler.createErrorResponse(error);
+    } finally {
+      this.isWaitingForClient = true;
     }
-    this.isWaitingForClient = true;
 
-    if ('deferredResponse' in result) {
-      this.queueDeferredResponse(result.deferredResponse, !head.shouldKeepAlive);
-      if (!head.shouldKeepAlive) return this.closeAfterResponses();
-      if (this.responses.getPendingCount() >= MAX_PENDING_RESPONSE_COUNT) {
-        await this.responses.waitForPendingCount(MAX_PENDING_RESPONSE_COUNT - 1);
-      }
-      return;
-    }
-    const isLastResponse = !head.shouldKeepAlive || this.reader.hasUnreadBody();
-    await this.responses.writeResponse(encodeResponse(result, isLastResponse));
-    if (this.reader.hasUnreadBody()) await this.discardInput();
+    await ('deferredResponse' in result
+      ? this.sendDeferredResponse(head, result.deferredResponse)
+      : this.sendResponse(head, result));
+  }
+
+  /** A short refused body is skipped, so that the requests pipelined behind it still run. */
+  private async sendResponse(head: MessageHead, response: HttpResponse): Promise<void> {
+    const isSkippable =
+      (head.contentLength ?? Infinity) <= CHUNK_BYTES && !head.headers.has('expect');
+    const isBodyAbandoned = this.reader.hasUnreadBody() && !isSkippable;
+    const isLastResponse = !head.shouldKeepAlive || isBodyAbandoned;
+    await this.responses.writeResponse(encodeResponse(response, isLastResponse));
+    await (isBodyAbandoned ? this.discardInput() : discardBody(this.reader));
     if (isLastResponse) this.close();
+  }
+
+  private sendDeferredResponse(head: MessageHead, response: Promise<HttpResponse>): Promise<void> {
+    const fillSlot = this.responses.reserveSlot();
+    const sendValue = (value: HttpResponse) =>
+      fillSlot(head.shouldKeepAlive ? encodeDeferredResponse(value) : encodeResponse(value, true));
+    response.then(sendValue, (error) => sendValue(this.handler.createErrorResponse(error)));
+    return head.shouldKeepAlive
+      ? this.responses.waitForPendingCount(MAX_PENDING_RESPONSE_COUNT)
+      : this.closeAfterResponses();
   }
 
   private createRequest(head: MessageHead): HttpRequest {
@@ -122,15 +137,6 @@ export class ServerConnection implements RequestConnection {
     const chunks = await this.reader.readBodyChunks();
     this.isWaitingForClient = false;
     return chunks;
-  }
-
-  private queueDeferredResponse(response: Promise<HttpResponse>, isLastResponse: boolean): void {
-    const fillSlot = this.responses.reserveSlot();
-    response.then(
-      (value) =>
-        fillSlot(isLastResponse ? encodeResponse(value, true) : encodeDeferredResponse(value)),
-      (error) => fillSlot(encodeResponse(this.handler.createErrorResponse(error), isLastResponse)),
-    );
   }
 
   private async refuseHead(error: unknown): Promise<void> {

@@ -4,8 +4,7 @@ import type { HttpClient } from '../http/httpClient';
 import { convertToBytes } from '../support/bytes';
 import { API_PREFIX, MAX_JSON_BODY_BYTES } from './constants';
 import { getErrorCode, SidehopError } from './errors';
-import { Refusal } from './refusal';
-import { refusalSchema } from './schemas';
+import { parseRefusal } from './refusal';
 import { parseJson } from './validation';
 
 export interface JsonExchange<Result> {
@@ -41,6 +40,5 @@ export async function exchangeJson<Result>(
 
   const { statusCode, text } = await readResponse(client, maxResponseBytes);
   if (statusCode < 300) return parseJson(responseSchema, text, 'invalid_response');
-  const { error, ...details } = parseJson(refusalSchema, text, 'invalid_response');
-  throw new Refusal(error, details);
+  throw parseRefusal(text);
 }

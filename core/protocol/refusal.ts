@@ -1,5 +1,6 @@
 import { type RefusalCode, SidehopError } from './errors';
-import type { RefusalDetails } from './schemas';
+import { type RefusalDetails, refusalSchema } from './schemas';
+import { parseJson } from './validation';
 
 /** An error response: thrown by the receiver to send it, and by the client on reading it. */
 export class Refusal extends SidehopError {
@@ -9,4 +10,9 @@ export class Refusal extends SidehopError {
     super(code, `The receiver refused the request with ${code}`);
     this.details = details;
   }
+}
+
+export function parseRefusal(bodyText: string): Refusal {
+  const { error, ...details } = parseJson(refusalSchema, bodyText, 'invalid_response');
+  return new Refusal(error, details);
 }

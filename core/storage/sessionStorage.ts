@@ -17,34 +17,32 @@ const PART_PREFIX_RANDOM_BYTES = 6;
 export class SessionStorage {
   private readonly batcher: SmallFileBatcher;
   private readonly directories = new Map<string, Promise<OutputDirectory>>();
+  private readonly partPrefix: string;
+  private root: Promise<OutputDirectory> | null = null;
   private partCount = 0;
 
-  private constructor(
+  constructor(
     private readonly context: TransferContext,
     private readonly backlog: DiskBacklog,
-    private readonly root: OutputDirectory,
-    private readonly partPrefix: string,
   ) {
-    this.batcher = new SmallFileBatcher(context.adapters.downloadStorage);
+    const { cryptoProvider, downloadStorage } = context.adapters;
+    const randomBytes = cryptoProvider.getRandomBytes(PART_PREFIX_RANDOM_BYTES);
+    this.partPrefix = `sidehop-${convertToText(randomBytes, 'hex')}-`;
+    this.batcher = new SmallFileBatcher(downloadStorage);
   }
 
-  static async open(context: TransferContext, backlog: DiskBacklog): Promise<SessionStorage> {
-    const { adapters } = context;
-    const { uri } = await context.openDownloadRoot();
-    const randomBytes = adapters.cryptoProvider.getRandomBytes(PART_PREFIX_RANDOM_BYTES);
-    const partPrefix = `sidehop-${convertToText(randomBytes, 'hex')}-`;
-    await context.recordPartPrefix(uri, partPrefix);
-    return new SessionStorage(context, backlog, new OutputDirectory(adapters, uri, ''), partPrefix);
-  }
-
-  getFreeBytes(): Promise<number | null> {
-    return this.context.adapters.downloadStorage.getFreeBytes(this.root.uri);
+  async getFreeBytes(): Promise<number | null> {
+    const root = await this.openDirectory('');
+    return this.context.adapters.downloadStorage.getFreeBytes(root.uri);
   }
 
   openDirectory(directoryPath: string): Promise<OutputDirectory> {
     let directory = this.directories.get(directoryPath);
     if (!directory) {
-      directory = this.backlog.trackTask(this.root.openDescendant(directoryPath));
+      this.root ??= this.openRoot();
+      directory = this.backlog.trackTask(
+        this.root.then((root) => root.openDescendant(directoryPath)),
+      );
       this.directories.set(directoryPath, directory);
     }
     return directory;
@@ -71,5 +69,11 @@ export class SessionStorage {
   /** Call only when no `.part` file remains: otherwise the next launch must look for them. */
   forgetPartPrefix(): Promise<void> {
     return this.context.forgetPartPrefix(this.partPrefix);
+  }
+
+  private async openRoot(): Promise<OutputDirectory> {
+    const { uri } = await this.context.openDownloadRoot();
+    await this.context.recordPartPrefix(uri, this.partPrefix);
+    return new OutputDirectory(this.context.adapters, uri, '');
   }
 }

@@ -7,6 +7,7 @@ import { Condition } from '../support/async';
 import { createUuid } from '../support/uuid';
 import { ItemList, type Offer } from './itemList';
 import { SpeedMeter } from './speedMeter';
+import type { StatePublisher } from './statePublisher';
 import { TransferRows } from './transferRows';
 import { canTransition } from './transitions';
 import {
@@ -21,12 +22,6 @@ const SPEED_REFRESH_INTERVAL_MS = 1000;
 
 type DerivedField = keyof TransferTotals | 'direction' | 'bytesPerSecond' | 'rowRevision';
 type SessionFields = Omit<TransferState, DerivedField>;
-
-export interface StatePublisher {
-  publishNow(): void;
-  /** Coalesced with other changes. */
-  publishSoon(): void;
-}
 
 /** The record of one session, which is the same on both sides. */
 export class Transfer {

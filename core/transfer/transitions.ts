@@ -5,7 +5,7 @@ import type { SessionStatus } from './types';
  * skip a state that the receiver passed through between two polls.
  */
 const NEXT_STATUSES: Record<SessionStatus, readonly SessionStatus[]> = {
-  pending: ['awaitingPin', 'locked', 'declined', 'expired', 'cancelled', 'failed'],
+  pending: ['awaitingPin', 'declined', 'expired', 'cancelled', 'failed'],
   awaitingPin: ['locked', 'transferring', 'expired', 'cancelled', 'failed'],
   locked: ['awaitingPin', 'transferring', 'expired', 'cancelled', 'failed'],
   transferring: ['completed', 'partial', 'cancelled', 'failed'],

@@ -1,0 +1,24 @@
+import type { ItemReport } from '../protocol/schemas';
+import type { ItemList } from './itemList';
+
+/** The receiver's record, as `/status` sends it. */
+export function createItemReports(itemList: ItemList): ItemReport[] {
+  return itemList.getSelectedItems().map(({ id, status, receivedBytes, errorCode }) => ({
+    id,
+    status,
+    receivedBytes,
+    error: errorCode ?? undefined,
+  }));
+}
+
+/** Brings the sender's record in line with the receiver's. */
+export function applyItemReports(itemList: ItemList, reports: ItemReport[]): void {
+  for (const { id, status, receivedBytes, error } of reports) {
+    const item = itemList.findItem(id);
+    if (!item) continue;
+    if (status === 'done') itemList.completeItem(item);
+    else if (status === 'cancelled') itemList.abandonItem(item, 'cancelled');
+    else if (status === 'failed') itemList.abandonItem(item, error ?? 'write_failed');
+    else itemList.setProgress(item, Math.min(receivedBytes, item.size), status);
+  }
+}
