@@ -1,6 +1,5 @@
 import type {
   Engine,
-  EngineCommands,
   EngineState,
   ReceivedFile,
   SelectionEntry,
@@ -9,6 +8,7 @@ import type {
 } from '@sidehop/core';
 import type { PlatformServices } from '@sidehop/ui';
 
+import type { CommandScript } from './engine/types';
 import type { Step } from './steps';
 
 export interface StateAccess {
@@ -22,7 +22,7 @@ export type ScriptedEngine = Engine & StateAccess;
 export interface GalleryState {
   /** Replaces fields of `SAMPLE_STATE`. */
   state?: Partial<EngineState>;
-  commands?: (engine: StateAccess) => Partial<EngineCommands>;
+  commands?: (engine: StateAccess) => CommandScript;
   transferRows?: Partial<Record<TransferView, TransferRow[]>>;
   selectionEntries?: SelectionEntry[];
   /** Newest first. */

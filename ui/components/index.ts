@@ -7,4 +7,5 @@ export { FileListRow } from './FileListRow';
 export { FingerprintCard } from './FingerprintCard';
 export { PagedList } from './PagedList';
 export { ConcentricRings, DeviceDisc, PulseRings } from './rings';
+export { SelectionMark } from './SelectionMark';
 export { TrustedBadge } from './TrustedBadge';

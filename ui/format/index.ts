@@ -1,3 +1,4 @@
 export { formatCount } from '../text/plural';
+export * from './days';
 export * from './details';
 export * from './quantities';

@@ -1,0 +1,28 @@
+import type { TransferRow } from '@sidehop/core';
+
+import { FileListRow, SelectionMark } from '../../components';
+import { formatBytes, joinDetails } from '../../format';
+import { text } from '../../text';
+
+const CHECKED_STATE_BY_STATUS = { selected: true, unselected: false, mixed: 'mixed' } as const;
+
+function formatContents(fileCount: number): string {
+  return fileCount === 0 ? text.common.emptyDirectory : text.common.fileCount(fileCount);
+}
+
+export function RequestRow({ row, onPress }: { row: TransferRow; onPress: () => void }) {
+  const isDirectory = row.kind === 'directory';
+  return (
+    <FileListRow
+      role="checkbox"
+      aria-checked={CHECKED_STATE_BY_STATUS[row.selectionStatus]}
+      name={row.name}
+      kind={isDirectory ? 'directory' : row.category}
+      titleColor={row.selectionStatus === 'unselected' ? 'mutedText' : 'text'}
+      subtitle={joinDetails(row.directoryPath, isDirectory && formatContents(row.fileCount))}
+      value={formatBytes(row.size)}
+      trailing={<SelectionMark status={row.selectionStatus} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import type { IncomingTransferState } from '@sidehop/core';
+
+export interface RequestProps {
+  transfer: IncomingTransferState;
+  senderName: string;
+}

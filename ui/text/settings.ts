@@ -1,0 +1,65 @@
+export const settings = {
+  save: 'Save',
+  deviceName: {
+    title: 'Device name',
+    label: 'Name',
+    hint: 'Other devices see this name.',
+    empty: 'Enter a name.',
+    tooLong: (maxLength: number) => `Use ${maxLength} characters or fewer.`,
+    invalid: 'Use letters, numbers and symbols that show on screen.',
+  },
+  downloadDirectory: {
+    title: 'Download folder',
+    freeSpace: (size: string) => `${size} free`,
+    unavailable: 'Not available',
+    unavailableMessage: 'It may have been deleted, or its drive removed.',
+    note: 'New files are saved here. Files you already received stay where they are.',
+    choose: 'Choose another folder',
+    reset: 'Reset to default',
+    unusable: {
+      title: 'That folder can’t be used',
+      message: 'Sidehop can’t save files there. Choose a different one.',
+    },
+  },
+  scanDuration: {
+    title: 'Scan duration',
+    note: (minSeconds: number, maxSeconds: number) =>
+      `How long Send looks for devices, from ${minSeconds} to ${maxSeconds} seconds.`,
+    decrease: 'Shorter',
+    increase: 'Longer',
+  },
+  savedDevices: {
+    title: 'Saved devices',
+    emptyTitle: 'No saved devices',
+    emptyMessage: 'Devices you trust will show up here.',
+    connected: (day: string) => `Connected ${day}`,
+    lastConnected: (day: string, time: string) => `last connected ${day} at ${time}`,
+    untrusted: 'Not trusted',
+    rename: 'Rename',
+    renameHint: (ownName: string) => `Changes only on this device. Its own name is ${ownName}.`,
+    untrust: 'Untrust',
+    untrustedToast: (name: string) => `${name} is no longer trusted`,
+    forget: 'Forget this device',
+    forgetTitle: (name: string) => `Forget ${name}?`,
+    forgetMessage: 'It leaves Recent, and you’ll be asked to trust it again next time.',
+    confirmForget: 'Forget',
+  },
+  fingerprint: {
+    title: 'This device’s fingerprint',
+    peerTitle: 'Fingerprint',
+    copy: 'Copy fingerprint',
+    copied: 'Fingerprint copied',
+  },
+  regenerate: {
+    action: 'Regenerate identity',
+    confirmation: {
+      title: 'Regenerate identity?',
+      message:
+        'This device gets a new fingerprint. Your other devices will warn that it changed, and must trust it again. This can’t be undone.',
+      confirmLabel: 'Regenerate',
+    },
+    inProgress: 'Creating a new identity…',
+    done: 'This device has a new identity',
+  },
+  version: (version: string) => `Sidehop ${version}`,
+};
