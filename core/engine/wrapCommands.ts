@@ -7,6 +7,15 @@ import type { EngineCommands } from './types';
 
 type UntypedCommand = (...args: unknown[]) => Promise<unknown>;
 
+/** A list calls these after each state event. Flushing would cause the next event, in a loop. */
+const READ_ONLY_COMMAND_NAMES: EngineCommandName[] = [
+  'getSelectionEntries',
+  'getTransferRows',
+  'queryReceivedFiles',
+  'findMissingFiles',
+  'readReceivedText',
+];
+
 /** Gives every command the guarantees that `EngineCommands` documents. */
 export function wrapCommands(
   { store, reportError }: EngineContext,
@@ -27,7 +36,7 @@ export function wrapCommands(
       reportError(cause);
       throw new SidehopError('internal_error', `${name} threw an unexpected exception`, { cause });
     } finally {
-      store.flush();
+      if (!READ_ONLY_COMMAND_NAMES.includes(name)) store.flush();
     }
   }
 
