@@ -1,7 +1,8 @@
-import { DEFAULT_PORT, type Address, type Peer } from '@sidehop/core';
+import { DEFAULT_PORT, type Address, type ErrorCode, type Peer } from '@sidehop/core';
 import dayjs from 'dayjs';
 
 import { common } from '../text/common';
+import { errors } from '../text/errors';
 import { formatBytes } from './quantities';
 
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
@@ -34,4 +35,10 @@ export function formatContentCount(content: {
 export function formatDate(time: number): string {
   const date = dayjs(time);
   return date.format(date.isSame(dayjs(), 'year') ? 'D MMMM' : 'D MMMM YYYY');
+}
+
+/** What happened and the next step, as one paragraph. */
+export function formatError(errorCode: ErrorCode): string {
+  const { title, message } = errors[errorCode];
+  return `${title}. ${message}`;
 }

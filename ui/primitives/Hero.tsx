@@ -23,7 +23,7 @@ export function IconDisc({ icon, tone }: { icon: LucideIcon; tone: Tone }) {
 }
 
 interface HeroProps {
-  artwork: ReactNode;
+  artwork?: ReactNode;
   title: string;
   subtitle?: string;
   message?: string;

@@ -3,7 +3,7 @@ import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePlatformServices } from '../platform/context';
-import { PAGE_MARGIN, useLayout } from '../theme';
+import { PAGE_MARGIN, useColors, useLayout } from '../theme';
 
 /** The safe area, with a margin on the edges where the system reserves none. */
 export function usePageInsets() {

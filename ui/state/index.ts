@@ -1,5 +1,6 @@
 export * from './engine';
 export {
+  usePeerName,
   useSetVisibleTransferId,
   useTransfers,
   useVisibleTransferId,

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useEngineState } from './engine';
+import { useDisplayName, useEngineState } from './engine';
 import { useStores } from './stores';
 
 export type Transfer = OutgoingTransferState | IncomingTransferState;
@@ -33,4 +33,11 @@ export function useSetVisibleTransferId() {
     (visibleTransferId: string | null) => viewStore.setState({ visibleTransferId }),
     [viewStore],
   );
+}
+
+/** An unverified sender only claims its fingerprint, so it never gets a saved device's nickname. */
+export function usePeerName(transfer: Transfer): string {
+  const displayName = useDisplayName(transfer.peer);
+  const isUnverified = transfer.direction === 'receive' && transfer.trust.level === 'unverified';
+  return isUnverified ? transfer.peer.name : displayName;
 }

@@ -29,8 +29,7 @@ export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
 };
 
 export const MONOSPACE_FONT_FAMILY = Platform.select({
-  ios: 'Menlo',
-  macos: 'Menlo',
+  android: 'monospace',
   windows: 'Consolas',
-  default: 'monospace',
+  default: 'Menlo',
 });
