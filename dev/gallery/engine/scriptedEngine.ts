@@ -20,6 +20,11 @@ export function rejectWith(code: ErrorCode): () => Promise<never> {
   return () => Promise.reject(new SidehopError(code, 'The gallery state scripts this failure.'));
 }
 
+/** A command or a service that is still in progress. */
+export function neverSettle(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
 function createCommands(script: CommandScript): EngineCommands {
   const entries = ENGINE_COMMAND_NAMES.map((name) => {
     const runScript = script[name] as ((...args: unknown[]) => unknown) | undefined;
