@@ -58,13 +58,15 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
 
 export function TabBar({
   state,
+  descriptors,
   navigation,
   accessory,
 }: BottomTabBarProps & { accessory: ReactNode }) {
   const colors = useColors();
   const bottom = usePageInsets().bottom - 8;
+  const tabBarStyle = descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle;
   return (
-    <View style={[styles.frame, { bottom }]}>
+    <View style={[styles.frame, { bottom }, tabBarStyle as ViewProps['style']]}>
       {accessory}
       <View
         {...ROLE_PROPS}

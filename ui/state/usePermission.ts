@@ -2,18 +2,18 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { usePlatformServices } from '../platform/context';
-import type { PermissionKind } from '../platform/types';
+import type { PermissionKind, PermissionStatus } from '../platform/types';
 import { useToast } from './useToast';
 
 /** Reads the status again whenever the app returns, as it does from the system's settings. */
 export function usePermission(kind: PermissionKind) {
   const { permissions } = usePlatformServices();
   const { showError } = useToast();
-  const [isDenied, setIsDenied] = useState(false);
+  const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
     function refreshStatus() {
-      permissions?.getStatus(kind).then((status) => setIsDenied(status === 'denied'), showError);
+      permissions?.getStatus(kind).then(setStatus, showError);
     }
     refreshStatus();
     const subscription = AppState.addEventListener('change', (appState) => {
@@ -24,12 +24,17 @@ export function usePermission(kind: PermissionKind) {
 
   /** Resolves with `false` if the permission is denied. */
   const requestPermission = useCallback(async () => {
-    const status = await permissions?.requestPermission(kind);
-    setIsDenied(status === 'denied');
-    return status !== 'denied';
+    const newStatus = (await permissions?.requestPermission(kind)) ?? 'granted';
+    setStatus(newStatus);
+    return newStatus !== 'denied';
   }, [permissions, kind]);
 
   const openSettings = () => void permissions?.openSystemSettings().catch(showError);
 
-  return { isDenied, requestPermission, openSettings };
+  return {
+    isDenied: status === 'denied',
+    isUndetermined: status === 'undetermined',
+    requestPermission,
+    openSettings,
+  };
 }
