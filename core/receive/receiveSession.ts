@@ -66,6 +66,7 @@ export class ReceiveSession {
       ...this.transfer.getState(),
       ...this.selection.getState(),
       direction: 'receive',
+      offeredFileCount: this.transfer.itemList.items.length,
       trust: this.assessSender(),
     };
   }
