@@ -4,6 +4,7 @@ import { SidehopApp } from '@sidehop/ui';
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 
+import { consoleCrashReporter } from '../device/consoleCrashReporter';
 import { createScriptedEngine } from './engine/scriptedEngine';
 import { setFontScale } from './fontScale';
 import { GALLERY_SERVICES } from './platformServices';
@@ -29,7 +30,15 @@ function renderState(name: string): void {
   const engine = createScriptedEngine(galleryState);
   const services = { ...GALLERY_SERVICES, ...galleryState.services };
   flushSync(() => root.render(null));
-  flushSync(() => root.render(<SidehopApp engine={engine} platformServices={services} />));
+  flushSync(() =>
+    root.render(
+      <SidehopApp
+        engine={engine}
+        platformServices={services}
+        crashReporter={consoleCrashReporter}
+      />,
+    ),
+  );
 }
 
 async function waitUntilStable(): Promise<void> {

@@ -8,9 +8,6 @@ import { SidehopApp } from '@sidehop/ui';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createElement } from 'react';
 
-/** Covers a sheet's closing animation, and leaves every countdown in the same second. */
-const SETTLING_MS = 0;
-
 /** Advances the fake clock, and renders the result of every timer and promise that is due. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -21,14 +18,14 @@ export async function performSteps(...steps: Step[]) {
   for (const step of steps) {
     if (step.action === 'type') await user.paste(screen.getByLabelText(step.label), step.text);
     else await user[step.action](await screen.findByRole(step.role, { name: step.name }));
-    await advanceTime(SETTLING_MS);
+    await advanceTime(0);
   }
 }
 
 /** Publishes `changes`, as the engine does after an event on the network. */
 export async function updateState(engine: ScriptedEngine, changes: Partial<EngineState>) {
   await act(async () => engine.setState(changes));
-  await advanceTime(SETTLING_MS);
+  await advanceTime(0);
 }
 
 function createSpiedServices(overrides: GalleryState['services']) {
@@ -49,9 +46,10 @@ export async function renderApp(galleryState: GalleryState = {}) {
   const engine = createScriptedEngine(galleryState);
   for (const name of ENGINE_COMMAND_NAMES) jest.spyOn(engine, name);
   const services = createSpiedServices(galleryState.services);
+  const crashReporter = { reportError: jest.fn() };
 
-  render(createElement(SidehopApp, { engine, platformServices: services }));
-  await advanceTime(SETTLING_MS);
+  render(createElement(SidehopApp, { engine, platformServices: services, crashReporter }));
+  await advanceTime(0);
   await performSteps(...(galleryState.steps ?? []));
-  return { engine, services };
+  return { engine, services, crashReporter };
 }
