@@ -46,8 +46,6 @@ export function TabNavigator() {
     <FocusScope>
       <TabBarAccessoryHeightContext value={accessoryHeight}>
         <Tab.Navigator
-          // Detaching needs the native code of react-native-screens, which the desktop lacks.
-          detachInactiveScreens={false}
           screenOptions={{ headerShown: false }}
           screenLayout={({ children }) => <FocusScope>{children}</FocusScope>}
           tabBar={(props) => <TabBar {...props} accessory={accessory} />}

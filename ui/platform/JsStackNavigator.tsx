@@ -13,7 +13,7 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
 /** The stack for platforms that have no native code from react-native-screens. */
 export function JsStackNavigator({ screens }: StackNavigatorProps) {
   return (
-    <Stack.Navigator detachInactiveScreens={false} screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {screens.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
