@@ -67,7 +67,10 @@ export interface DownloadStorage {
    * flushes. No `.part` file remains, whatever the results, and `chunks` stay usable.
    */
   saveFiles(files: SmallFile[]): Promise<SaveResult[]>;
-  /** Deletes the `<partPrefix>*.part` files at any depth below the root, following no link. */
+  /**
+   * Deletes the `<partPrefix>*.part` files at any depth below the root, following no link. Rejects
+   * if the root cannot be listed.
+   */
   deleteParts(rootUri: string, partPrefix: string): Promise<void>;
   /** For each list of segments below the root, the regular file there, or `null`. */
   findFiles(rootUri: string, paths: string[][]): Promise<(FileMetadata | null)[]>;

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { portSchema } from '../discovery/ipv4';
 import { deviceNameSchema } from '../identity/deviceName';
+import { fingerprintSchema } from '../identity/fingerprint';
 import { DEVICE_PLATFORMS, type DeviceProfile } from '../identity/types';
 import { ITEM_STATUSES } from '../transfer/types';
 import { MAX_TEXT_BYTES, PIN_LENGTH, PROTOCOL_VERSION } from './constants';
@@ -18,17 +20,14 @@ const deviceShape = {
   deviceId: identifierSchema,
   name: deviceNameSchema,
   platform: z.enum(DEVICE_PLATFORMS),
-  fp: z
-    .string()
-    .regex(/^[0-9a-f]{64}$/i)
-    .toLowerCase(),
+  fp: fingerprintSchema,
 };
 
 // Discovery
 
 export const announcementSchema = z.object({
   v: z.literal(PROTOCOL_VERSION),
-  port: z.int().min(1).max(65535),
+  port: portSchema,
   ...deviceShape,
 });
 export type Announcement = z.infer<typeof announcementSchema>;

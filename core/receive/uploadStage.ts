@@ -96,10 +96,10 @@ export class UploadStage {
     const file = this.openFile(item, await this.prepareDirectory(item));
     let position = offset;
     while (request.hasUnreadBody()) {
+      if (this.files.backlog.isFull()) await this.files.backlog.waitForCapacity();
       const chunks = await request.readBodyChunks();
       this.assertItemOpen(item);
       position = this.appendChunks(file, chunks, position);
-      if (this.files.backlog.isFull()) await this.files.backlog.waitForCapacity();
     }
     this.assertItemOpen(item);
     if (position !== item.size) throw new Refusal('size_mismatch');
