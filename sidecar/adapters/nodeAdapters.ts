@@ -11,7 +11,7 @@ import { createNodeMulticastSocket } from './multicastSocket';
 import { createNodeNetworkMonitor } from './networkMonitor';
 import { createNodeTransport } from './transport';
 
-interface NodeAdapterOptions extends Pick<
+export interface NodeAdapterOptions extends Pick<
   EngineAdapters,
   'platform' | 'defaultDeviceName' | 'secretStore' | 'crashReporter'
 > {

@@ -1,4 +1,12 @@
-import { accessSync, constants, lstatSync, mkdirSync, readdirSync, type Stats } from 'node:fs';
+import {
+  accessSync,
+  constants,
+  type Dirent,
+  lstatSync,
+  mkdirSync,
+  readdirSync,
+  type Stats,
+} from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 
@@ -14,20 +22,31 @@ export function ensureWritableDirectory({ path }: { path: string }): void {
   accessSync(path, constants.W_OK);
 }
 
-export async function deleteParts(input: { directory: string; partPrefix: string }): Promise<void> {
-  const { directory, partPrefix } = input;
+/** Rejects if `directory` itself cannot be listed. */
+export function deleteParts(input: { directory: string; partPrefix: string }): Promise<void> {
+  return deletePartsBelow(listEntries(input.directory), input.partPrefix);
+}
+
+async function deletePartsBelow(entries: Dirent[], partPrefix: string): Promise<void> {
   // Lets this worker run other tasks during a long walk.
   await setImmediate();
-  for (const entry of tryOperation(() => readdirSync(directory, { withFileTypes: true })) ?? []) {
-    const path = join(directory, entry.name);
-    const hasPartName = entry.name.startsWith(partPrefix) && entry.name.endsWith('.part');
+  for (const entry of entries) {
+    const { parentPath, name } = entry;
+    const hasPartName = name.startsWith(partPrefix) && name.endsWith('.part');
     if (entry.isFile() && !hasPartName) continue;
     // On Windows, `entry` describes everything that OneDrive manages as a link.
+    const path = join(parentPath, name);
     const stats = getLinkStats(path);
-    if (stats?.isDirectory()) await deleteParts({ directory: path, partPrefix });
-    if (stats?.isFile() && hasPartName)
-      deletePart({ directoryUri: directory, partName: entry.name });
+    if (stats?.isDirectory()) {
+      await deletePartsBelow(tryOperation(() => listEntries(path)) ?? [], partPrefix);
+    } else if (stats?.isFile() && hasPartName) {
+      deletePart({ directoryUri: parentPath, partName: name });
+    }
   }
+}
+
+function listEntries(directory: string): Dirent[] {
+  return readdirSync(directory, { withFileTypes: true });
 }
 
 export function findFiles(input: {
