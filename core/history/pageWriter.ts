@@ -1,6 +1,9 @@
 import type { RecordStore } from '../persistence/recordStore';
 import { Mutex } from '../support/async';
+import { runConcurrently } from '../support/runConcurrently';
 import type { ReceivedFile } from './types';
+
+const WRITE_CONCURRENCY = 4;
 
 interface WritablePage {
   key: string;
@@ -23,7 +26,8 @@ export class PageWriter {
   flush(): Promise<void> {
     this.queuedFlush ??= this.mutex.runExclusive(async () => {
       this.queuedFlush = null;
-      for (const page of [...this.dirtyPages]) await this.writePage(page);
+      const pages = [...this.dirtyPages];
+      await runConcurrently(pages, WRITE_CONCURRENCY, (page) => this.writePage(page));
     });
     return this.queuedFlush;
   }

@@ -3,11 +3,19 @@ import { createEngine } from '@sidehop/core/engine';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createTestNetwork, startDevicePair } from '../support/testNetwork';
+import { transferFiles } from '../support/transferSteps';
 
 function createLoadingEngine(adapters = {}) {
   const engine = createEngine(createTestNetwork().createDevice({ adapters }).adapters);
   onTestFinished(() => engine.shutDown());
   return engine;
+}
+
+function createFailingReporter() {
+  const reportError = vi.fn(() => {
+    throw new Error('reporter defect');
+  });
+  return { reportError };
 }
 
 describe('start-up', () => {
@@ -95,11 +103,9 @@ describe('a command', () => {
   });
 
   it('rejects in the same way when the crash reporter throws', async () => {
-    const device = await createTestNetwork().startDevice();
+    const crashReporter = createFailingReporter();
+    const device = await createTestNetwork().startDevice({ adapters: { crashReporter } });
     vi.spyOn(device.adapters.downloadStorage, 'openRoot').mockRejectedValue(new TypeError());
-    vi.spyOn(device.crashReporter, 'reportError').mockImplementation(() => {
-      throw new Error('reporter defect');
-    });
 
     await expect(device.engine.setDownloadDir('/card')).rejects.toHaveProperty(
       'code',
@@ -133,6 +139,19 @@ describe('a command', () => {
       receiver: { status: 'off' },
       scan: { status: 'finished' },
     });
+  });
+});
+
+describe('a transfer', () => {
+  it('completes when the crash reporter throws', async () => {
+    const crashReporter = createFailingReporter();
+    const { sender, receiver } = await startDevicePair({ sender: { adapters: { crashReporter } } });
+    sender.keyValueStore.isReadOnly = true;
+
+    const { outgoing } = await transferFiles(sender, receiver, { 'a.txt': 'a' });
+
+    expect(crashReporter.reportError).toHaveBeenCalled();
+    expect(outgoing.status).toBe('completed');
   });
 });
 
