@@ -28,7 +28,7 @@ function createProject(platform, preset) {
       '<rootDir>/{ui,mobile}/**/*.test.{ts,tsx}',
       '<rootDir>/test/{ui,phone}/**/*.test.{ts,tsx}',
     ],
-    setupFiles: ['<rootDir>/test/ui/layoutMocks.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/ui/layoutMocks.ts'],
     transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
