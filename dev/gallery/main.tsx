@@ -14,7 +14,10 @@ import { GALLERY_STATES } from './states';
 const STABLE_FRAME_COUNT = 6;
 const MAX_FRAME_COUNT = 180;
 
-const root = createRoot(document.getElementById('root') as HTMLElement);
+// The crash reporter logs a caught error instead, unless the state expects it.
+const root = createRoot(document.getElementById('root') as HTMLElement, {
+  onCaughtError: () => undefined,
+});
 
 function listStates() {
   return Object.entries(GALLERY_STATES).map(([name, { steps = [], isMain = false }]) => ({
@@ -35,7 +38,9 @@ function renderState(name: string): void {
       <SidehopApp
         engine={engine}
         platformServices={services}
-        crashReporter={consoleCrashReporter}
+        crashReporter={
+          galleryState.isCrashExpected ? { reportError: () => undefined } : consoleCrashReporter
+        }
       />,
     ),
   );

@@ -31,6 +31,7 @@ export interface GalleryState {
   steps?: Step[];
   /** A main state gets screenshots at desktop width too. */
   isMain?: boolean;
+  isCrashExpected?: boolean;
 }
 
 /** Keyed by the name that the screenshots get. */
