@@ -1,5 +1,5 @@
 import type { EngineState, LocalEngine } from '@sidehop/core';
-import { SidehopApp, useColors } from '@sidehop/ui';
+import { SidehopApp, useSystemColors } from '@sidehop/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -26,7 +26,7 @@ function ScreenWakeLock() {
 }
 
 export function PhoneApp({ engine, ...appProps }: PhoneAppProps) {
-  const { background } = useColors();
+  const { background } = useSystemColors();
   const isLoading = useEngineCondition(engine, (state) => state.startup.status === 'loading');
   const isScreenKeptOn = useEngineCondition(engine, shouldKeepScreenOn);
 
