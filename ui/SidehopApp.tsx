@@ -10,6 +10,7 @@ import type { PlatformServices } from './platform/types';
 import { ToastHost } from './primitives/ToastHost';
 import { useEngineState } from './state';
 import { StoresProvider } from './state/StoresProvider';
+import { ColorsContext, useSystemColors } from './theme';
 
 interface SidehopAppProps {
   engine: Engine;
@@ -26,16 +27,19 @@ function AppContent() {
 }
 
 export function SidehopApp({ engine, platformServices, crashReporter }: SidehopAppProps) {
+  const colors = useSystemColors();
   return (
     <SafeAreaProvider>
-      <PlatformServicesContext value={platformServices}>
-        <CrashBoundary crashReporter={crashReporter}>
-          <StoresProvider engine={engine}>
-            <AppContent />
-            <ToastHost />
-          </StoresProvider>
-        </CrashBoundary>
-      </PlatformServicesContext>
+      <ColorsContext value={colors}>
+        <PlatformServicesContext value={platformServices}>
+          <CrashBoundary crashReporter={crashReporter}>
+            <StoresProvider engine={engine}>
+              <AppContent />
+              <ToastHost />
+            </StoresProvider>
+          </CrashBoundary>
+        </PlatformServicesContext>
+      </ColorsContext>
     </SafeAreaProvider>
   );
 }

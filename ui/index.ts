@@ -3,4 +3,4 @@ export { PopoverContextMenu } from './platform/PopoverContextMenu';
 export type * from './platform/types';
 export { SidehopApp } from './SidehopApp';
 export { notificationText } from './text/notifications';
-export { useColors } from './theme';
+export { useSystemColors } from './theme';

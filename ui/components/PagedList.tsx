@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '../primitives';
 import { ScrollArea } from '../primitives/page';
-import { PAGE_MARGIN } from '../theme';
+import { CARD_RADIUS, PAGE_MARGIN } from '../theme';
 import { PAGE_ROW_COUNT, useRowWindow, type RowSource } from './useRowWindow';
 
 /** FlashList lays out every index that it is given, so the limit doubles as the end comes near. */
@@ -87,6 +87,8 @@ export function PagedList<Row>({
     );
   }
 
+  // A list that ends above a footer is cut off with round corners, like a card.
+  const isInset = bottomInset > 0;
   return (
     <FlashList
       ref={listRef}
@@ -100,9 +102,21 @@ export function PagedList<Row>({
       onEndReachedThreshold={5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottomInset }}
+      tabIndex={0}
+      style={isInset ? undefined : styles.roundedViewport}
+      contentContainerStyle={
+        isInset && { paddingHorizontal: PAGE_MARGIN, paddingBottom: bottomInset }
+      }
     />
   );
 }
 
-const styles = StyleSheet.create({ pendingRow: { height: 62 } });
+const styles = StyleSheet.create({
+  pendingRow: { height: 62 },
+  roundedViewport: {
+    marginHorizontal: PAGE_MARGIN,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+    overflow: 'hidden',
+  },
+});

@@ -4,12 +4,13 @@ import FolderSearch from 'lucide-react-native/icons/folder-search';
 import ListX from 'lucide-react-native/icons/list-x';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, View, type PointerEvent } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
 import { AppText, Icon, Touchable } from '../primitives';
 import { Backdrop } from '../primitives/Backdrop';
+import { OverlayOpenContext } from '../primitives/Portal';
 import { useShortcuts } from '../primitives/useShortcuts';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, PAGE_MARGIN, useColors, useLayout } from '../theme';
 import type { MenuAction } from './types';
@@ -43,7 +44,9 @@ export function PopoverMenu({ title, actions, anchor, onClose }: PopoverMenuProp
   const colors = useColors();
   const { width, height } = useLayout();
   const [menuHeight, setMenuHeight] = useState(actions.length * MIN_TOUCH_SIZE);
+  const isOpen = useContext(OverlayOpenContext);
   useShortcuts({ onClose });
+  if (!isOpen) return null;
 
   const menuStyle = {
     left: clamp(anchor.x, PAGE_MARGIN, width - MENU_WIDTH - PAGE_MARGIN),

@@ -25,6 +25,8 @@ interface ButtonProps {
   icon?: LucideIcon;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** Ignores presses without looking disabled, for a wait too short to show. */
+  isLocked?: boolean;
 }
 
 export function Button({
@@ -34,6 +36,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  isLocked = false,
 }: ButtonProps) {
   const colors = useColors();
   const { foreground, fill } = isDisabled ? DISABLED_COLORS : COLORS_BY_VARIANT[variant];
@@ -41,7 +44,7 @@ export function Button({
     <Touchable
       label={label}
       onPress={() => onPress()}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || isLocked}
       aria-busy={isBusy}
       style={[styles.button, fill && { backgroundColor: colors[fill] }]}
     >

@@ -27,12 +27,12 @@ export function FlowScreen({ button, title, footer, renderList, children }: Flow
   const { isWide } = useLayout();
   const paddingBottom = usePageInsets().bottom;
   const hasTwoColumns = isWide && renderList !== undefined;
-  const oneColumnWidth = isWide ? SHEET_WIDTH : ONE_COLUMN_MAX_WIDTH;
+
   return (
-    <Page maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : oneColumnWidth}>
+    <Page maxWidth={isWide ? TWO_COLUMN_MAX_WIDTH : ONE_COLUMN_MAX_WIDTH}>
       {Boolean(button) && <TitleBar button={button} title={title} />}
       <View style={[styles.columns, { paddingBottom }, hasTwoColumns && styles.twoColumns]}>
-        <View style={styles.column}>
+        <View style={[styles.column, isWide && styles.wideColumn]}>
           {renderList && !isWide ? renderList(children) : <ScrollArea>{children}</ScrollArea>}
           {Boolean(footer) && <Footer>{footer}</Footer>}
         </View>
@@ -43,7 +43,8 @@ export function FlowScreen({ button, title, footer, renderList, children }: Flow
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
+  columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   twoColumns: { gap: PAGE_MARGIN, paddingTop: 20 },
   column: { flex: 1 },
+  wideColumn: { maxWidth: SHEET_WIDTH },
 });

@@ -57,7 +57,7 @@ export function Hero({ artwork, title, subtitle, message, children }: HeroProps)
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center' },
-  hero: { alignSelf: 'stretch', alignItems: 'center', gap: 2 },
+  hero: { alignSelf: 'stretch', alignItems: 'center', gap: 2, paddingHorizontal: 12 },
   artwork: { marginBottom: 12 },
   message: { width: '100%', maxWidth: 320, marginTop: 6 },
   accessory: { marginTop: 6 },

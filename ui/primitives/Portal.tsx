@@ -18,7 +18,7 @@ export const OVERLAY_EXIT_MS = 220;
 /** False inside a screen that another covers. That screen's overlays are suspended meanwhile. */
 export const ScreenFocusContext = createContext(true);
 
-/** False for the content of an overlay that is closing or suspended. */
+/** False in an overlay that is closing or suspended, whose content must then hide itself. */
 export const OverlayOpenContext = createContext(true);
 
 /**
@@ -30,10 +30,8 @@ export function Portal({ children }: { children: ReactNode }) {
   const { setOverlay, closeOverlay } = useStores().overlayStore.getState();
   const status = useContext(ScreenFocusContext) ? 'open' : 'suspended';
 
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-    return () => closeOverlay(id);
-  }, [id, closeOverlay]);
+  useLayoutEffect(() => Keyboard.dismiss(), [status]);
+  useLayoutEffect(() => () => closeOverlay(id), [id, closeOverlay]);
   useLayoutEffect(
     () => setOverlay({ id, content: children, status }),
     [id, children, status, setOverlay],
@@ -53,10 +51,7 @@ function OverlayLayer({ overlay, isTopmost }: { overlay: Overlay; isTopmost: boo
   }, [id, status, removeOverlay]);
 
   return (
-    <InertView
-      isInert={!isTopmost}
-      style={[styles.layer, status === 'suspended' && styles.suspended]}
-    >
+    <InertView isInert={!isTopmost} style={styles.layer}>
       <OverlayOpenContext value={status === 'open'}>{content}</OverlayOpenContext>
     </InertView>
   );
@@ -80,5 +75,4 @@ export function PortalHost({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   screens: { flex: 1 },
   layer: { ...StyleSheet.absoluteFillObject, overflow: 'hidden' },
-  suspended: { opacity: 0 },
 });

@@ -45,7 +45,7 @@ export function Row({
   const isInteractive = Boolean(touchableProps.onPress ?? touchableProps.onLongPress);
 
   const accessory = (value !== undefined || Boolean(badge)) && (
-    <View style={[styles.accessory, !isCompact && styles.inlineAccessory]}>
+    <View style={[styles.accessory, isCompact ? styles.stackedAccessory : styles.inlineAccessory]}>
       {value !== undefined && (
         <AppText variant={hasChevron ? 'body' : 'detail'} color="mutedText" numberOfLines={1}>
           {value}
@@ -102,12 +102,7 @@ const styles = StyleSheet.create({
   },
   separator: { position: 'absolute', top: 0, left: 0, right: 0, height: StyleSheet.hairlineWidth },
   texts: { flex: 1, paddingVertical: 10 },
-  accessory: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 4,
-    paddingVertical: 4,
-  },
-  inlineAccessory: { maxWidth: '45%', justifyContent: 'flex-end' },
+  accessory: { gap: 4, paddingVertical: 4 },
+  stackedAccessory: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  inlineAccessory: { maxWidth: '45%', alignItems: 'flex-end' },
 });

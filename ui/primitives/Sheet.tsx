@@ -89,6 +89,7 @@ function SheetPanel({
         <Backdrop onPress={ignoresBackdropPress ? undefined : onClose} />
         <Animated.View
           role="dialog"
+          aria-modal
           aria-label={label}
           onAccessibilityEscape={onClose}
           style={[

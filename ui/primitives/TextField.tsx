@@ -14,7 +14,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
-const BORDER_WIDTH = 2;
+const BORDER_WIDTH = 1.5;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -54,7 +54,8 @@ export function TextField({
   const { isShort } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const [mirroredValue, setMirroredValue] = useMirroredValue(value);
-  const validBorderColor = isFocused ? colors.accent : colors.surface;
+  // An accent border would read as an error.
+  const validBorderColor = isFocused ? colors.mutedText : colors.surface;
   const borderColor = errorMessage ? colors.danger : validBorderColor;
   const note = errorMessage ?? hint;
   useAnnouncement(errorMessage);

@@ -5,13 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatformServices } from '../platform/context';
 import { PAGE_MARGIN, useColors, useLayout } from '../theme';
 
+/** The inset of iOS includes room above the home indicator; Android's ends at the navigation bar. */
+const NAVIGATION_BAR_GAP = Platform.OS === 'android' ? 12 : 0;
+
 /** The safe area, with a margin on the edges where the system reserves none. */
 export function usePageInsets() {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const minMargin = useLayout().isWide ? 28 : PAGE_MARGIN;
   return {
     top: Math.max(top + 6, minMargin),
-    bottom: Math.max(bottom + (Platform.OS === 'android' ? 8 : 0), minMargin),
+    bottom: Math.max(bottom + NAVIGATION_BAR_GAP, minMargin),
     left,
     right,
   };
@@ -23,9 +26,11 @@ export function KeyboardSafeView({ children }: { children: ReactNode }) {
   return <KeyboardAvoidingView style={styles.fill}>{children}</KeyboardAvoidingView>;
 }
 
+/** Focusable, so that a keyboard can scroll content that has no control. */
 export function ScrollArea({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps) {
   return (
     <ScrollView
+      tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContent, contentContainerStyle]}

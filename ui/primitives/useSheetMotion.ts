@@ -8,6 +8,7 @@ import {
 } from 'react-native-reanimated';
 
 import { useLayout } from '../theme';
+import { useIsInert } from './InertView';
 import { OVERLAY_EXIT_MS, OverlayOpenContext } from './Portal';
 
 const SPRING_CONFIG = { mass: 1, stiffness: 320, damping: 33, overshootClamping: true };
@@ -18,14 +19,16 @@ const MIN_CLOSE_VELOCITY = 800;
 
 export function useSheetMotion(onClose: () => void) {
   const { isWide, height } = useLayout();
-  const isOpen = useContext(OverlayOpenContext);
+  const isCovered = useIsInert();
+  // Centred cards of different heights stack badly, so a covered one steps aside.
+  const isVisible = useContext(OverlayOpenContext) && !(isWide && isCovered);
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
   const travel = isWide ? CENTERED_TRAVEL : height;
 
   useEffect(() => {
-    progress.set(isOpen ? withSpring(1, SPRING_CONFIG) : withTiming(0, EXIT_CONFIG));
-  }, [isOpen, progress]);
+    progress.set(isVisible ? withSpring(1, SPRING_CONFIG) : withTiming(0, EXIT_CONFIG));
+  }, [isVisible, progress]);
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({

@@ -20,8 +20,10 @@ export const fileSelect = {
   preparingPhotos: 'Preparing photos',
   photosDenied: {
     title: 'Allow access to your photos',
-    message: 'Sidehop reads only the ones that you choose to send.',
+    message: 'Sidehop needs it only to send the photos that you choose exactly as they are.',
   },
+  photosNeedStorage:
+    'Photos are copied while they’re being sent. Choose fewer at a time, or free up space on this device.',
   photosLeftOut: (count: number) =>
     pluralize(count, {
       one: '# photo was left out because its original isn’t available. Download it to this device, then choose it again.',

@@ -1,7 +1,6 @@
-const countFormat = new Intl.NumberFormat('en');
-
+/** Groups the digits itself, since `Intl` differs between the platforms' Hermes builds. */
 export function formatCount(count: number): string {
-  return countFormat.format(count);
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** Replaces `#` with `count`. Hermes has no `Intl.PluralRules`, so the English rule is written out. */

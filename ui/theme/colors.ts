@@ -69,10 +69,17 @@ export type Tone = keyof typeof TONE_COLORS;
 /** True inside a sheet, whose dark colours are one step lighter than the screen's. */
 export const SheetThemeContext = createContext(false);
 
+export const ColorsContext = createContext(LIGHT_COLORS);
+
+/** Subscribes to the system's appearance. Inside the app, `useColors` shares one subscription. */
+export function useSystemColors(): Colors {
+  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
 export function useColors(): Colors {
+  const colors = useContext(ColorsContext);
   const isInSheet = useContext(SheetThemeContext);
-  if (useColorScheme() !== 'dark') return LIGHT_COLORS;
-  return isInSheet ? DARK_SHEET_COLORS : DARK_COLORS;
+  return isInSheet && colors === DARK_COLORS ? DARK_SHEET_COLORS : colors;
 }
 
 /** `hexColor` has the form `#RRGGBB`, and `opacity` is between 0 and 1. */

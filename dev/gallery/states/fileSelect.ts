@@ -1,6 +1,6 @@
 import { MAX_TEXT_BYTES, type EngineState, type Peer, type SelectionEntry } from '@sidehop/core';
 
-import { neverSettle } from '../engine/scriptedEngine';
+import { neverSettle, rejectWith } from '../engine/scriptedEngine';
 import { createPermissions } from '../platformServices';
 import {
   createDiscoveredDevice,
@@ -48,11 +48,11 @@ function createTrustState(peer: Peer, state?: Partial<EngineState>): GalleryStat
 
 function createComposerState(draft: string): GalleryState {
   return createFileSelectState([], {
-    steps: [press('button', 'Text'), typeText('Note or link', draft)],
+    steps: [press('button', /^Text,/), typeText('Note or link', draft)],
   });
 }
 
-const PHOTOS_STATE = createFileSelectState([], { steps: [press('button', 'Photos')] });
+const PHOTOS_STATE = createFileSelectState([], { steps: [press('button', /^Photos,/)] });
 
 export const FILE_SELECT_STATES = {
   'file-select': { ...createFileSelectState(SELECTION_ENTRIES), isMain: true },
@@ -97,6 +97,10 @@ export const FILE_SELECT_STATES = {
         requestPermission: () => Promise.resolve('denied'),
       },
     },
+  },
+  'file-select-photos-no-storage': {
+    ...PHOTOS_STATE,
+    services: { pickPhotos: rejectWith('insufficient_storage') },
   },
   'file-select-discard': createFileSelectState(SELECTION_ENTRIES, {
     steps: [press('button', 'Close')],

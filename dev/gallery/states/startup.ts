@@ -12,7 +12,7 @@ export const STARTUP_STATES = {
   'startup-failed': {
     state: { startup: { status: 'failed', errorCode: 'secret_store_unavailable' } },
   },
-  crash: { services: { StackNavigator: CrashingNavigator } },
+  crash: { services: { StackNavigator: CrashingNavigator }, isCrashExpected: true },
   welcome: {
     state: { settings: { ...SAMPLE_STATE.settings, hasCompletedWelcome: false } },
     services: { permissions: createPermissions('undetermined') },

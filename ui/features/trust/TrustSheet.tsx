@@ -1,5 +1,6 @@
 import type { KnownDevice, Peer, TransferDirection, TrustAssessment } from '@sidehop/core';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DeviceArtwork, FingerprintCard } from '../../components';
@@ -8,6 +9,9 @@ import { Banner, Button, Hero, IconDisc, SectionHeader, Sheet } from '../../prim
 import { useDisplayName } from '../../state';
 import { text } from '../../text';
 import { useLayout } from '../../theme';
+
+/** The sheet opens under a finger that was on Send or the tab bar; a stray tap must not confirm. */
+const CONFIRMATION_DELAY_MS = 700;
 
 interface TrustSheetProps {
   peer: Peer;
@@ -65,6 +69,13 @@ function ChangedIdentitySheet({
 }: TrustSheetProps & { previousDevice: KnownDevice }) {
   const { isShort } = useLayout();
   const title = text.trust.changedTitle(useDisplayName(previousDevice));
+  const [isLocked, setIsLocked] = useState(true);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsLocked(false), CONFIRMATION_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
     <Sheet
       label={title}
@@ -73,7 +84,12 @@ function ChangedIdentitySheet({
       footer={
         <>
           <Button variant="secondary" label={text.common.cancel} onPress={onCancel} />
-          <Button variant="destructive" label={text.trust.confirmChanged} onPress={onTrust} />
+          <Button
+            variant="destructive"
+            label={text.trust.confirmChanged}
+            isLocked={isLocked}
+            onPress={onTrust}
+          />
         </>
       }
     >

@@ -37,13 +37,20 @@ function NoticeStack({ children }: { children: ReactNode }) {
 /** What is still being prepared, and what will not be sent. */
 export function SelectionNotices({ pickers }: { pickers: Pickers }) {
   const { isOverLimit, linkCount, unreadableCount } = useEngineState((state) => state.selection);
-  const { photoProgress, failedPhotoCount, isPhotoAccessDenied, openSettings } = pickers;
+  const { photoProgress, photoProblem, openSettings } = pickers;
   const labels = text.fileSelect;
   return (
     <NoticeStack>
       {photoProgress && <PhotoProgressCard {...photoProgress} />}
       {isOverLimit && <Banner tone="danger" {...labels.overLimit} />}
-      {isPhotoAccessDenied && (
+      {photoProblem?.kind === 'noStorage' && (
+        <Banner
+          tone="danger"
+          title={text.errors.insufficient_storage.title}
+          message={labels.photosNeedStorage}
+        />
+      )}
+      {photoProblem?.kind === 'denied' && (
         <Banner
           tone="warning"
           icon={ImageOff}
@@ -51,8 +58,8 @@ export function SelectionNotices({ pickers }: { pickers: Pickers }) {
           action={{ label: text.common.openSettings, onPress: openSettings }}
         />
       )}
-      {failedPhotoCount > 0 && (
-        <Banner tone="warning" icon={ImageOff} message={labels.photosLeftOut(failedPhotoCount)} />
+      {photoProblem?.kind === 'leftOut' && (
+        <Banner tone="warning" icon={ImageOff} message={labels.photosLeftOut(photoProblem.count)} />
       )}
       {linkCount > 0 && (
         <Banner tone="warning" icon={Unlink} message={labels.linksLeftOut(linkCount)} />

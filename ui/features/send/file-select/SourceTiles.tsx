@@ -27,8 +27,7 @@ function SourceTile({ icon, title, subtitle, isBusy, onPress }: SourceTileProps)
   const minWidth = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   return (
     <Touchable
-      label={title}
-      accessibilityHint={subtitle}
+      label={`${title}, ${subtitle}`}
       disabled={isBusy}
       onPress={onPress}
       style={[

@@ -1,10 +1,12 @@
-import type { PickedSource } from '@sidehop/core';
+import { getErrorCode, type PickedSource } from '@sidehop/core';
 import { useState } from 'react';
 
 import { usePlatformServices } from '../../../platform/context';
 import type { PhotoProgress } from '../../../platform/types';
 import { useLatestRef } from '../../../primitives/useLatestRef';
 import { useEngine, usePermission, useToast } from '../../../state';
+
+type PhotoProblem = { kind: 'denied' | 'noStorage' } | { kind: 'leftOut'; count: number };
 
 export type Pickers = ReturnType<typeof usePickers>;
 
@@ -16,31 +18,37 @@ export function usePickers(isFileSelectOpen: boolean) {
   const photoPermission = usePermission('photos');
   const isOpenRef = useLatestRef(isFileSelectOpen);
   const [photoProgress, setPhotoProgress] = useState<PhotoProgress | null>(null);
-  /** `null` until Photos has been used in this File Select. */
-  const [failedPhotoCount, setFailedPhotoCount] = useState<number | null>(null);
-  if (!isFileSelectOpen && failedPhotoCount !== null) setFailedPhotoCount(null);
+  const [photoProblem, setPhotoProblem] = useState<PhotoProblem | null>(null);
+  if (!isFileSelectOpen && photoProblem) setPhotoProblem(null);
 
   async function addPickedSources(pickSources: () => Promise<PickedSource[]>) {
     const sources = await pickSources();
     if (sources.length === 0) return;
+    await engine.addSources(sources);
     // File Select can close while photos are prepared. Clearing deletes their temporary copies.
-    await Promise.all([engine.addSources(sources), isOpenRef.current || engine.clearSelection()]);
+    if (!isOpenRef.current) await engine.clearSelection();
   }
 
   async function pickPhotoSources() {
-    setFailedPhotoCount(0);
-    if (!(await photoPermission.requestPermission())) return [];
+    const isAllowed = await photoPermission.requestPermission();
+    setPhotoProblem(isAllowed ? null : { kind: 'denied' });
+    if (!isAllowed) return [];
     const { sources, failedCount } = await services
       .pickPhotos(setPhotoProgress)
       .finally(() => setPhotoProgress(null));
-    setFailedPhotoCount(failedCount);
+    if (failedCount > 0) setPhotoProblem({ kind: 'leftOut', count: failedCount });
     return sources;
   }
 
+  function handlePhotoFailure(error: unknown) {
+    if (getErrorCode(error) === 'insufficient_storage') setPhotoProblem({ kind: 'noStorage' });
+    else showError(error);
+  }
+
+  const isResolved = photoProblem?.kind === 'denied' && !photoPermission.isDenied;
   return {
     photoProgress,
-    failedPhotoCount: failedPhotoCount ?? 0,
-    isPhotoAccessDenied: photoPermission.isDenied && failedPhotoCount !== null,
+    photoProblem: isResolved ? null : photoProblem,
     openSettings: photoPermission.openSettings,
     pickFiles: () => void addPickedSources(services.pickFiles).catch(showError),
     pickDirectories: () => void addPickedSources(services.pickDirectories).catch(showError),

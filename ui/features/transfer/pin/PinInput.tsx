@@ -102,5 +102,12 @@ const styles = StyleSheet.create({
   digit: { fontSize: 28, fontWeight: '600' },
   disabled: { opacity: 0.45 },
   // iOS gives no touches to a view whose opacity is 0.01 or less.
-  input: { ...StyleSheet.absoluteFillObject, opacity: 0.02, color: 'transparent', fontSize: 1 },
+  input: {
+    ...StyleSheet.absoluteFillObject,
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -4,6 +4,14 @@ import { useState } from 'react';
 import { usePlatformServices } from '../../../platform/context';
 import { useEngine, useToast } from '../../../state';
 
+/** Number pads in Arabic and Persian type their own digits, whose code points end in their value. */
+function parseDigits(inputText: string): string {
+  return inputText
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\D/g, '');
+}
+
 /** Holds the typed digits, and submits them as soon as there are enough. */
 export function usePinEntry() {
   const engine = useEngine();
@@ -32,7 +40,7 @@ export function usePinEntry() {
 
   function changePin(inputText: string) {
     if (isVerifying) return;
-    const digits = inputText.normalize('NFKC').replace(/\D/g, '').slice(0, PIN_LENGTH);
+    const digits = parseDigits(inputText).slice(0, PIN_LENGTH);
     setPin(digits);
     if (digits.length === PIN_LENGTH)
       engine.submitPin(digits).then(requestNotifications, handleFailure);
