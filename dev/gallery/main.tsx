@@ -8,6 +8,7 @@ import { consoleCrashReporter } from '../device/consoleCrashReporter';
 import { createScriptedEngine } from './engine/scriptedEngine';
 import { setFontScale } from './fontScale';
 import { GALLERY_SERVICES } from './platformServices';
+import { COMPUTER_STATE } from './samples/state';
 import { GALLERY_STATES } from './states';
 
 /** Layout events and list measurements follow a render by a few frames. */
@@ -27,10 +28,11 @@ function listStates() {
   }));
 }
 
-function renderState(name: string): void {
+function renderState(name: string, deviceKind: 'phone' | 'desktop'): void {
   const galleryState = GALLERY_STATES[name];
   if (!galleryState) throw new Error(`The gallery has no state "${name}".`);
-  const engine = createScriptedEngine(galleryState);
+  const state = { ...(deviceKind === 'desktop' && COMPUTER_STATE), ...galleryState.state };
+  const engine = createScriptedEngine({ ...galleryState, state });
   const services = { ...GALLERY_SERVICES, ...galleryState.services };
   flushSync(() => root.render(null));
   flushSync(() =>

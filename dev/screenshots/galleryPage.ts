@@ -16,6 +16,7 @@ export type StateSummary = ReturnType<Window['gallery']['listStates']>[number];
 
 export interface GalleryPage {
   page: Page;
+  /** Every state on a phone, and the main ones on a desktop. */
   states: StateSummary[];
   /** Renders the app anew, and performs the steps of `state`. */
   showState: (state: StateSummary) => Promise<void>;
@@ -74,11 +75,16 @@ export async function openGalleryPage(
     await page.evaluate((fontScale) => window.gallery.setFontScale(fontScale), display.fontScale);
   }
 
+  const allStates = await page.evaluate(() => window.gallery.listStates());
+
   return {
     page,
-    states: await page.evaluate(() => window.gallery.listStates()),
+    states: allStates.filter(({ isMain }) => isMain || display.kind === 'phone'),
     async showState({ name, steps }) {
-      await page.evaluate((stateName) => window.gallery.renderState(stateName), name);
+      await page.evaluate((args) => window.gallery.renderState(...args), [
+        name,
+        display.kind,
+      ] as const);
       for (const step of steps) await performStep(page, step);
       await waitUntilStable();
     },

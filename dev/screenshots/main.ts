@@ -47,9 +47,7 @@ async function captureState(gallery: GalleryPage, state: StateSummary, display: 
 /** Resolves with the number of states that it selected. */
 async function captureDisplay(display: Display): Promise<number> {
   const gallery = await openGalleryPage(browser, server.origin, display);
-  const states = gallery.states.filter(
-    ({ name, isMain }) => statePattern.test(name) && (isMain || display.kind === 'phone'),
-  );
+  const states = gallery.states.filter(({ name }) => statePattern.test(name));
   for (const state of states) {
     for (const error of await captureState(gallery, state, display)) {
       console.error(`${state.name} (${display.kind}): ${error}`);

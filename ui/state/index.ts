@@ -6,5 +6,6 @@ export {
   useVisibleTransferId,
   type Transfer,
 } from './transfers';
+export * from './useForegroundEffect';
 export * from './usePermission';
 export * from './useToast';

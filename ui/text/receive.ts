@@ -29,7 +29,7 @@ export const receive = {
         'It uses the name or fingerprint of a device you know, but couldn’t prove that it is that device.',
     },
     storageWarning: (size: string, freeSpace: string) =>
-      `These files need ${size}, and only ${freeSpace} is free. Untick some, or free up space first.`,
+      `This needs ${size}, and only ${freeSpace} is free. Free up space, or untick some files.`,
     skipExisting: (count: number) => `Skip ${formatCount(count)} you already have`,
     skipExistingDetail: 'Same name, size and date',
     selectedTotal: (count: string, size: string) => `${count} selected · ${size}`,
@@ -44,7 +44,7 @@ export const receive = {
     remainingTime: 'Time left on the PIN',
     wrongAttempt: (count: number) =>
       `Wrong PIN entered. ${pluralize(count, { one: '# attempt', other: '# attempts' })} left.`,
-    lockedSubtitle: (name: string) => `${name} has to wait. If you don’t expect this, cancel.`,
+    lockedSubtitle: (name: string) => `${name} has to wait, or you can cancel.`,
     lockedFor: (time: string) => `Next try in ${time}`,
     unavailableTitle: 'The PIN can’t be shown again',
     unavailableSubtitle: (name: string) =>
@@ -57,6 +57,6 @@ export const receive = {
     expiredMessage: (name: string) =>
       `It wasn’t entered on ${name} within 5 minutes. Ask the sender to try again.`,
     cancelledTitle: 'Request cancelled',
-    cancelledMessage: (name: string) => `${name} cancelled it. Nothing was received.`,
+    cancelledMessage: (name: string) => `${name} cancelled before any file was sent.`,
   },
 };

@@ -24,7 +24,7 @@ export const settings = {
   scanDuration: {
     title: 'Scan duration',
     note: (minSeconds: number, maxSeconds: number) =>
-      `How long Send looks for devices, from ${minSeconds} to ${maxSeconds} seconds.`,
+      `How long Send looks for nearby devices. Choose from ${minSeconds} to ${maxSeconds} seconds.`,
     decrease: 'Shorter',
     increase: 'Longer',
   },

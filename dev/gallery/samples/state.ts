@@ -11,3 +11,9 @@ export const SAMPLE_STATE: EngineState = {
   downloadDirectory: { status: 'available', label: 'Download/Sidehop', freeBytes: 84.2e9 },
   localIps: [PIXEL_9.ip],
 };
+
+/** What differs from `SAMPLE_STATE` on a computer. */
+export const COMPUTER_STATE: Partial<EngineState> = {
+  profile: { ...PIXEL_9, name: 'Home MacBook', platform: 'macos' },
+  downloadDirectory: { status: 'available', label: '~/Downloads/Sidehop', freeBytes: 412e9 },
+};

@@ -1,21 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Folder from 'lucide-react-native/icons/folder';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { Icon, Row } from '../../primitives';
-import { useEngine, useEngineState, useToast } from '../../state';
 import { text } from '../../text';
 import { DownloadDirectorySheet, formatAvailability } from '../settings/DownloadDirectorySheet';
+import { useDownloadDirectory } from '../settings/useDownloadDirectory';
 
 export function DownloadDirectoryRow() {
-  const engine = useEngine();
-  const { showError } = useToast();
-  const directory = useEngineState((state) => state.downloadDirectory);
+  const directory = useDownloadDirectory();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  useFocusEffect(
-    useCallback(() => void engine.refreshDownloadDirectory().catch(showError), [engine, showError]),
-  );
 
   return (
     <>

@@ -43,6 +43,7 @@ function useNetworkLostToast(isNetworkLost: boolean) {
 }
 
 export function ReceiveScreen() {
+  const { isWide } = useLayout();
   const localNetwork = usePermission('localNetwork');
   const profile = useEngineState((state) => state.profile);
   const [hasListenFailed, setHasListenFailed] = useState(false);
@@ -66,12 +67,16 @@ export function ReceiveScreen() {
       banner={problem && <ProblemBanner problem={problem} />}
       hero={<DeviceHero profile={profile} />}
     >
-      <RowGroup>
+      <RowGroup style={isWide && styles.wideControls}>
         <ReceiveModeRow onListenFailedChange={setHasListenFailed} />
         <DownloadDirectoryRow />
       </RowGroup>
-      <SectionHeader title={text.settings.fingerprint.title} />
-      <FingerprintCard fingerprint={profile.fingerprint} isSmall />
+      {!problem && (
+        <>
+          <SectionHeader title={text.settings.fingerprint.title} />
+          <FingerprintCard fingerprint={profile.fingerprint} isSmall={!isWide} />
+        </>
+      )}
     </TabScreen>
   );
 }
@@ -79,4 +84,5 @@ export function ReceiveScreen() {
 const styles = StyleSheet.create({
   hero: { gap: 2, marginBottom: 18 },
   name: { marginTop: 12 },
+  wideControls: { marginTop: 24 },
 });

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { DeviceArtwork, FingerprintCard, TrustedBadge } from '../../components';
 import { formatBytes, formatContentCount, formatCount, joinDetails } from '../../format';
 import { Badge, Banner, Hero, Row, RowGroup, SectionHeader, Switch } from '../../primitives';
-import { useEngine, useEngineState, useToast } from '../../state';
+import { useEngine, useToast } from '../../state';
 import { text } from '../../text';
 import { useLayout } from '../../theme';
+import { useDownloadDirectory } from '../settings/useDownloadDirectory';
 import type { RequestProps } from './types';
 import { UnavailableDirectoryBanner } from './UnavailableDirectoryBanner';
 
@@ -41,7 +42,7 @@ function UnverifiedWarning({ hasConflict }: { hasConflict: boolean }) {
 }
 
 function StorageWarning({ totalBytes }: { totalBytes: number }) {
-  const directory = useEngineState((state) => state.downloadDirectory);
+  const directory = useDownloadDirectory();
   if (directory.status === 'unavailable') return <UnavailableDirectoryBanner />;
   if (directory.freeBytes === null || totalBytes <= directory.freeBytes) return null;
   return (

@@ -1,6 +1,7 @@
 import type { TransferRow } from '@sidehop/core';
+import { StyleSheet, View } from 'react-native';
 
-import { FileListRow, SelectionMark } from '../../components';
+import { FileArtwork, FileListRow, SelectionMark } from '../../components';
 import { formatBytes, joinDetails } from '../../format';
 import { text } from '../../text';
 
@@ -12,12 +13,18 @@ function formatContents(fileCount: number): string {
 
 export function RequestRow({ row, onPress }: { row: TransferRow; onPress: () => void }) {
   const isDirectory = row.kind === 'directory';
+  const kind = isDirectory ? 'directory' : row.category;
   return (
     <FileListRow
       role="checkbox"
       aria-checked={CHECKED_STATE_BY_STATUS[row.selectionStatus]}
       name={row.name}
-      kind={isDirectory ? 'directory' : row.category}
+      kind={kind}
+      thumbnail={
+        <View style={styles.artwork}>
+          <FileArtwork kind={kind} />
+        </View>
+      }
       titleColor={row.selectionStatus === 'unselected' ? 'mutedText' : 'text'}
       subtitle={joinDetails(row.directoryPath, isDirectory && formatContents(row.fileCount))}
       value={formatBytes(row.size)}
@@ -26,3 +33,8 @@ export function RequestRow({ row, onPress }: { row: TransferRow; onPress: () => 
     />
   );
 }
+
+const styles = StyleSheet.create({
+  /** Makes a row without a subtitle as high as one that has it. */
+  artwork: { paddingVertical: 11 },
+});

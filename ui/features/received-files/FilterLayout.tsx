@@ -87,7 +87,7 @@ export function FilterLayout({ searchField, children, ...filterProps }: FilterLa
       )}
       <View style={styles.listColumn}>
         <View style={styles.filters}>
-          {searchField}
+          {Boolean(searchField) && <View style={styles.searchField}>{searchField}</View>}
           {!isWide && <CategoryChips {...filterProps} />}
         </View>
         {children}
@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   sidebar: { flexGrow: 0, width: 272 },
   listColumn: { flex: 1 },
-  filters: { gap: 6, paddingHorizontal: PAGE_MARGIN },
+  searchField: { marginVertical: 5 },
+  filters: { paddingHorizontal: PAGE_MARGIN },
 });

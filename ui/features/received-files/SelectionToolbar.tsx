@@ -51,13 +51,19 @@ interface SelectionToolbarProps {
 export function SelectionToolbar({ selection, actions }: SelectionToolbarProps) {
   const { files, clearFiles } = selection;
   const colors = useColors();
-  const { bottom } = usePageInsets();
+  const bottom = usePageInsets().bottom - 8;
   useHiddenTabBar();
   useShortcuts({ onClose: clearFiles });
   useAnnouncement(text.receivedFiles.selection.title(files.length));
 
   return (
-    <View role="toolbar" style={[styles.toolbar, { bottom, backgroundColor: colors.raised }]}>
+    <View
+      role="toolbar"
+      style={[
+        styles.toolbar,
+        { bottom, backgroundColor: colors.raised, borderColor: colors.raisedBorder },
+      ]}
+    >
       <ToolbarButton icon={Share} label={labels.share} onPress={() => actions.shareFiles(files)} />
       <ToolbarButton
         icon={ListX}
@@ -82,6 +88,7 @@ const styles = StyleSheet.create({
     height: TAB_BAR_HEIGHT,
     padding: 4,
     borderRadius: TAB_BAR_HEIGHT / 2,
+    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: FLOATING_SHADOW,
   },
   button: {

@@ -1,36 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useState } from 'react';
 
-import { useEngine } from '../../state';
+import { useLatestRef } from '../../primitives/useLatestRef';
+import { useEngine, useForegroundEffect } from '../../state';
 
 /** Checks whenever the row comes back into view, since another app may have moved the file. */
 export function useIsFileMissing(fileId: string): boolean {
   const engine = useEngine();
   const isFocused = useIsFocused();
+  // The list reuses a row for other files, perhaps before a check has answered.
+  const currentIdRef = useLatestRef(fileId);
   const [missingId, setMissingId] = useState<string | undefined>();
 
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    let isCurrent = true;
-
-    function checkFile() {
+  useForegroundEffect(
+    useCallback(() => {
+      if (!isFocused) return;
       engine.findMissingFiles([fileId]).then(
-        ([id]) => isCurrent && setMissingId(id),
+        ([id]) => {
+          if (currentIdRef.current === fileId) setMissingId(id);
+        },
         // Opening the file repeats the check, and reports its error.
         () => undefined,
       );
-    }
-
-    checkFile();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') checkFile();
-    });
-    return () => {
-      isCurrent = false;
-      subscription.remove();
-    };
-  }, [engine, fileId, isFocused]);
+    }, [engine, fileId, currentIdRef, isFocused]),
+  );
 
   return missingId === fileId;
 }

@@ -6,6 +6,7 @@ import { formatBytes } from '../../format';
 import { AppText, Banner, Button, Card, Sheet } from '../../primitives';
 import { useEngineState } from '../../state';
 import { text } from '../../text';
+import { useDownloadDirectory } from './useDownloadDirectory';
 import { useDownloadDirectoryActions } from './useDownloadDirectoryActions';
 
 const directoryText = text.settings.downloadDirectory;
@@ -17,7 +18,7 @@ export function formatAvailability(directory: DownloadDirectoryState): string | 
 }
 
 export function DownloadDirectorySheet({ onClose }: { onClose: () => void }) {
-  const directory = useEngineState((state) => state.downloadDirectory);
+  const directory = useDownloadDirectory();
   const isDefault = useEngineState((state) => state.settings.downloadDir === '');
   const { errorText, chooseDirectory, resetDirectory } = useDownloadDirectoryActions();
   return (
