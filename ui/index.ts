@@ -2,5 +2,6 @@ export { JsStackNavigator } from './platform/JsStackNavigator';
 export { PopoverContextMenu } from './platform/PopoverContextMenu';
 export type * from './platform/types';
 export { SidehopApp } from './SidehopApp';
+export { desktopText } from './text/desktop';
 export { notificationText } from './text/notifications';
-export { useSystemColors } from './theme';
+export { useSystemColors, WindowSizeContext } from './theme';

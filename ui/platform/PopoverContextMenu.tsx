@@ -13,24 +13,17 @@ export function PopoverContextMenu({ title, actions, children }: ContextMenuProp
   const [anchor, setAnchor] = useState<Point | null>(null);
   const openMenu = () => setAnchor(pressPosition.current);
 
-  function recordPosition({ nativeEvent }: GestureResponderEvent | PointerEvent) {
+  // macOS has no pointer events: there, a right click is a touch that has a `button`.
+  function handlePress({ nativeEvent }: GestureResponderEvent | PointerEvent) {
     pressPosition.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+    if ('button' in nativeEvent && nativeEvent.button === SECONDARY_BUTTON) openMenu();
   }
 
-  function handlePointerEvent(event: PointerEvent) {
-    recordPosition(event);
-    if (event.nativeEvent.button === SECONDARY_BUTTON) openMenu();
-  }
-
-  // React Native's typings lack these events. macOS reports a right click as `onAuxClick`, and a
-  // browser opens its own menu unless `onContextMenu` is prevented.
-  const hostProps = {
-    onAuxClick: handlePointerEvent,
-    onContextMenu: (event: PointerEvent) => event.preventDefault(),
-  };
+  // A browser opens its own menu unless this event is prevented. React Native's typings lack it.
+  const hostProps = { onContextMenu: (event: PointerEvent) => event.preventDefault() };
 
   return (
-    <View onPointerDown={handlePointerEvent} onTouchStart={recordPosition} {...hostProps}>
+    <View onPointerDown={handlePress} onTouchStart={handlePress} {...hostProps}>
       {children(openMenu)}
       {anchor && (
         <Portal>

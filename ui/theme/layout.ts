@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 export const PAGE_MARGIN = 16;
@@ -18,8 +19,12 @@ const MIN_WIDE_WIDTH = 840;
 const MIN_REGULAR_WIDTH = 340;
 const MIN_REGULAR_HEIGHT = 700;
 
+/** A host whose `Dimensions` do not follow its window provides the measured size here. */
+export const WindowSizeContext = createContext<{ width: number; height: number } | null>(null);
+
 export function useLayout() {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { fontScale, ...reportedSize } = useWindowDimensions();
+  const { width, height } = useContext(WindowSizeContext) ?? reportedSize;
   return {
     width,
     height,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlatformServices } from '../../platform/context';
 import type { ContainerProps } from '../../platform/types';
+import { useIsInert } from '../../primitives/InertView';
 import { applyOpacity, CARD_RADIUS, useColors } from '../../theme';
 
 interface DropAreaProps extends ContainerProps {
@@ -15,11 +16,17 @@ export function DropArea({ onDrop, style, children }: DropAreaProps) {
   const { accent } = useColors();
   const { DropTarget } = usePlatformServices();
   const [isHovering, setIsHovering] = useState(false);
+  // On macOS, a drag also reaches a view that a sheet covers.
+  const isInert = useIsInert();
+  const acceptDrop = (sources: PickedSource[]) => {
+    if (!isInert) onDrop(sources);
+  };
+
   if (!DropTarget) return <View style={style}>{children}</View>;
   return (
-    <DropTarget onDrop={onDrop} onHoverChange={setIsHovering} style={style}>
+    <DropTarget onDrop={acceptDrop} onHoverChange={setIsHovering} style={style}>
       {children}
-      {isHovering && (
+      {isHovering && !isInert && (
         <View
           style={[
             styles.highlight,
