@@ -25,7 +25,7 @@ function RecentDeviceButton({ device, onSelect }: RecentDevicesProps & { device:
         style={[styles.button, { backgroundColor: colors.surface }]}
       >
         <DeviceArtwork platform={device.platform} size={32} />
-        <AppText variant="caption" numberOfLines={1}>
+        <AppText variant="caption" numberOfLines={1} style={styles.name}>
           {name}
         </AppText>
       </Touchable>
@@ -53,9 +53,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+    maxWidth: 272,
     minHeight: 48,
     paddingLeft: 12,
     paddingRight: 18,
     borderRadius: CARD_RADIUS,
   },
+  name: { flexShrink: 1 },
 });

@@ -1,8 +1,7 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, type ParamListBase } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
-import { useLatestRef } from '../../primitives/useLatestRef';
 import { useEngine, useEngineState, useToast } from '../../state';
 
 /** Scans whenever the user comes to the Send tab. Returns the function that scans again. */
@@ -11,31 +10,25 @@ export function useScan(isNetworkUsable: boolean) {
   const navigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
   const { showError } = useToast();
   const status = useEngineState((state) => state.scan.status);
-  const statusRef = useLatestRef(status);
   const canScan = useIsFocused() && isNetworkUsable;
+  const couldScan = useRef(canScan);
   const startScan = useCallback(
     () => void engine.startScan().catch(showError),
     [engine, showError],
   );
 
-  // The scan is `idle` at launch, and again after a change of network.
   useEffect(() => {
-    if (canScan && status === 'idle') startScan();
-  }, [canScan, status, startScan]);
+    // `idle` is the status at launch, and again after a change of network.
+    if (canScan && (status === 'idle' || !couldScan.current)) startScan();
+    // Probes would compete with a transfer for the network.
+    if (!canScan && couldScan.current) engine.stopScan().catch(showError);
+    couldScan.current = canScan;
+  }, [canScan, status, engine, startScan, showError]);
 
   useEffect(() => {
-    if (!isNetworkUsable) return undefined;
-    function restartFinishedScan() {
-      if (statusRef.current === 'finished' && navigation.isFocused()) startScan();
-    }
-    const unsubscribeFunctions = [
-      navigation.addListener('focus', restartFinishedScan),
-      navigation.addListener('tabPress', restartFinishedScan),
-      // Probes would compete with a transfer for the network.
-      navigation.addListener('blur', () => void engine.stopScan().catch(showError)),
-    ];
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  }, [isNetworkUsable, navigation, engine, statusRef, startScan, showError]);
+    if (!canScan || status === 'scanning') return undefined;
+    return navigation.addListener('tabPress', startScan);
+  }, [canScan, status, navigation, startScan]);
 
   return startScan;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../primitives';
-import type { ColorName } from '../../theme';
+import { useLayout, type ColorName } from '../../theme';
 
 const MIN_CELL_WIDTH = 72;
 
@@ -12,6 +12,7 @@ interface StatisticRowProps {
 
 /** Labelled numbers side by side. They wrap when large text leaves them too little room. */
 export function StatisticRow({ statistics, isCentered }: StatisticRowProps) {
+  const { isCompact } = useLayout();
   const flexBasis = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
@@ -23,7 +24,12 @@ export function StatisticRow({ statistics, isCentered }: StatisticRowProps) {
           aria-label={`${label}: ${value}`}
           style={{ flexGrow: 1, flexBasis }}
         >
-          <AppText variant="button" color={color} isTabular isCentered={isCentered}>
+          <AppText
+            variant={isCompact ? 'caption' : 'button'}
+            color={color}
+            isTabular
+            isCentered={isCentered}
+          >
             {value}
           </AppText>
           <AppText variant="detail" color="mutedText" isCentered={isCentered}>

@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet, View } from 'react-native';
 
 import { DeviceArtwork } from '../../components';
+import { joinDetails } from '../../format';
 import { AppText, Icon, Touchable, useAnnouncement } from '../../primitives';
 import {
   usePeerName,
@@ -27,10 +28,12 @@ function TransferPill({ transfer }: { transfer: Transfer }) {
   const colors = useColors();
   const setVisibleTransferId = useSetVisibleTransferId();
   const description = describeTransfer(transfer, usePeerName(transfer));
+  const progress =
+    transfer.status === 'transferring' && text.transfer.percentage(getPercentage(transfer));
   useAnnouncement(description);
   return (
     <Touchable
-      label={text.transfer.show(description)}
+      label={text.transfer.show(joinDetails(description, progress))}
       onPress={() => setVisibleTransferId(transfer.id)}
       style={[styles.pill, { backgroundColor: colors.raised, borderColor: colors.raisedBorder }]}
     >
@@ -43,9 +46,9 @@ function TransferPill({ transfer }: { transfer: Transfer }) {
       >
         {description}
       </AppText>
-      {transfer.status === 'transferring' && (
+      {progress && (
         <AppText variant="caption" color="accent" isTabular maxFontSizeMultiplier={1.3}>
-          {text.transfer.percentage(getPercentage(transfer))}
+          {progress}
         </AppText>
       )}
       <Icon icon={ChevronUp} color="mutedText" size={18} />

@@ -52,6 +52,6 @@ export function usePickers(isFileSelectOpen: boolean) {
     openSettings: photoPermission.openSettings,
     pickFiles: () => void addPickedSources(services.pickFiles).catch(showError),
     pickDirectories: () => void addPickedSources(services.pickDirectories).catch(showError),
-    pickPhotos: () => void addPickedSources(pickPhotoSources).catch(showError),
+    pickPhotos: () => void addPickedSources(pickPhotoSources).catch(handlePhotoFailure),
   };
 }
