@@ -23,7 +23,8 @@ export class ClientSocketConnection extends SocketConnection implements ClientCo
       this.socket.once('secureConnect', () => {
         this.socket
           .getPeerCertificate()
-          .then((certificate) => resolve(certificate?.raw), this.abortHandshake);
+          .then((certificate) => resolve(certificate?.raw))
+          .catch(() => resolve(undefined));
       });
     });
   }

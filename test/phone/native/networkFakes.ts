@@ -3,6 +3,7 @@
 import { Image, NativeModules } from 'react-native';
 import { version as nitroVersion } from 'react-native-nitro-modules/package.json';
 
+import { installExpoModule } from './expoModules';
 import { MMKV_OBJECTS } from './mmkvObjects';
 import { copyToArrayBuffer, QUICK_CRYPTO_OBJECTS } from './quickCryptoObjects';
 import { fakeSecureStore } from './secureStore';
@@ -26,7 +27,7 @@ globalThis.NitroModulesProxy = {
   createHybridObject: (name) => new (HYBRID_OBJECTS[name] ?? Object)(),
 };
 
-// The preset mocks this. React Native's own returns a `{ uri }` source, as the keystore is, as it is.
+// The preset mocks this function. The real one returns the keystore's `{ uri }` unchanged.
 Image.resolveAssetSource = (source) => source;
 
-globalThis.expo.modules.ExpoSecureStore = fakeSecureStore;
+installExpoModule('ExpoSecureStore', fakeSecureStore);

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 import { Platform } from 'react-native';
 
-import { emitDeviceEvent } from './deviceEvents';
+import { emitDeviceEvent, stopDeviceEvents } from './deviceEvents';
 import { FakeTcpSocketClient } from './tcpSocketClient';
 
 const LOOPBACK_IP = '127.0.0.1';
@@ -17,6 +17,13 @@ export const tcpClients = new Map<number, FakeTcpSocketClient>();
 const servers = new Map<number, Server>();
 const pendingTlsOptions = new Map<number, object>();
 let acceptedCount = 0;
+
+// As the native module does when JavaScript exits.
+afterAll(async () => {
+  for (const client of tcpClients.values()) client.destroy();
+  for (const server of servers.values()) server.close();
+  await stopDeviceEvents();
+});
 
 function addClient(id: number, socket: TLSSocket) {
   const client = new FakeTcpSocketClient(id, socket, () => tcpClients.delete(id));
@@ -90,6 +97,4 @@ export const fakeTcpSockets = {
   setNoDelay: (id: number, noDelay: boolean) => findClient(id)?.socket.setNoDelay(noDelay),
   end: (id: number) => findClient(id)?.destroy(),
   destroy: (id: number) => findClient(id)?.destroy(),
-  addListener() {},
-  removeListeners() {},
 };
