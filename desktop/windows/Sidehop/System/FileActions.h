@@ -1,0 +1,13 @@
+#pragma once
+
+#include <windows.h>
+
+#include <string>
+
+namespace Sidehop {
+
+// Returns false if no app is registered for the file's type.
+bool OpenWithDefaultApp(HWND owner, std::wstring const &path);
+void RevealInExplorer(std::wstring const &path);
+
+} // namespace Sidehop
