@@ -7,6 +7,7 @@ import { MessageReader } from './messageReader';
 
 const MIN_WRITE_BYTES = 32 * 1024;
 const SLOW_WRITE_MS = 500;
+const MIN_FINAL_STATUS_CODE = 200;
 
 export type ClientAdapters = Pick<EngineAdapters, 'transport' | 'clock'>;
 
@@ -14,6 +15,8 @@ export type ClientAdapters = Pick<EngineAdapters, 'transport' | 'clock'>;
 export class HttpClient {
   /** Called whenever bytes have been written or read. */
   onProgress: (() => void) | null = null;
+  /** False once the server has said that it closes the connection. */
+  isReusable = true;
   private readonly connection: ClientConnection;
   private readonly reader: MessageReader;
   private writeByteLimit = MIN_WRITE_BYTES;
@@ -60,10 +63,16 @@ export class HttpClient {
     }
   }
 
+  /** Skips interim responses, such as `100 Continue`. */
   async readStatusCode(): Promise<number> {
-    const { statusCode } = await this.reader.readHead();
+    let head = await this.reader.readHead();
+    while (head.statusCode < MIN_FINAL_STATUS_CODE) {
+      await this.discardBody();
+      head = await this.reader.readHead();
+    }
+    this.isReusable = head.shouldKeepAlive;
     this.onProgress?.();
-    return statusCode;
+    return head.statusCode;
   }
 
   readBodyText(maxBytes: number): Promise<string> {

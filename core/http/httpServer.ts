@@ -38,7 +38,7 @@ export class HttpServer {
     const isAddressAtLimit = addressConnections.length >= MAX_CONNECTION_COUNT_PER_ADDRESS;
     if (!isAddressAtLimit && allConnections.length < MAX_CONNECTION_COUNT) return true;
     const candidates = isAddressAtLimit ? addressConnections : allConnections;
-    const evictedConnection = candidates.find((candidate) => candidate.isEvictable);
+    const evictedConnection = candidates.find((candidate) => candidate.isEvictable());
     evictedConnection?.close();
     return evictedConnection !== undefined;
   }

@@ -15,7 +15,7 @@ export interface MessageHead {
   statusCode: number;
   /** Keyed by lower-case name. */
   headers: Map<string, string>;
-  /** `null` for a chunked body. */
+  /** `null` for a chunked body, and for a response that states no length. */
   contentLength: number | null;
   shouldKeepAlive: boolean;
 }
@@ -27,18 +27,23 @@ interface Message {
   isComplete: boolean;
 }
 
+function getContentLength(headers: MessageHead['headers'], isResponse: boolean): number | null {
+  if (headers.get('transfer-encoding')?.toLowerCase() === 'chunked') return null;
+  if (headers.has('content-length')) return Number(headers.get('content-length'));
+  return isResponse ? null : 0;
+}
+
 function createHead(info: Parameters<OnHeadersCompleteParser>[0]): MessageHead {
   const headers = new Map<string, string>();
   for (let index = 0; index < info.headers.length; index += 2) {
     headers.set(String(info.headers[index]).toLowerCase(), String(info.headers[index + 1]));
   }
-  const isChunked = headers.get('transfer-encoding')?.toLowerCase() === 'chunked';
   return {
     method: HTTPParser.methods[info.method] ?? '',
     target: info.url ?? '',
     statusCode: info.statusCode ?? 0,
     headers,
-    contentLength: isChunked ? null : Number(headers.get('content-length') ?? 0),
+    contentLength: getContentLength(headers, info.statusCode !== undefined),
     shouldKeepAlive: info.shouldKeepAlive,
   };
 }
@@ -101,8 +106,15 @@ export class MessageReader {
 
   private async receiveChunks(): Promise<void> {
     const chunks = await this.connection.read();
-    if (!chunks) throw new SidehopError('connection_lost', 'The connection closed');
-    this.unparsedChunks = chunks.map(viewAsBuffer);
+    if (chunks) this.unparsedChunks = chunks.map(viewAsBuffer);
+    else this.finishStream();
+  }
+
+  /** The end of the stream completes a response that has neither a length nor chunks. */
+  private finishStream(): void {
+    const message = this.parsingMessage;
+    this.parser.finish();
+    if (!message?.isComplete) throw new SidehopError('connection_lost', 'The connection closed');
   }
 
   private parseSlice(): void {

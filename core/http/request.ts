@@ -4,8 +4,8 @@ import type { HttpResponse } from './response';
 
 export interface RequestConnection {
   readonly remoteIp: string;
-  /** Keeps the connection from being evicted at a connection limit, until its next request. */
-  protectFromEviction(): void;
+  /** Keeps a connection limit from closing the connection, at most until its next request. */
+  protectUntil(isEvictable: () => boolean): void;
   close(): void;
 }
 

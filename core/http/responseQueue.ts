@@ -1,5 +1,8 @@
 import type { Connection } from '../interfaces/transport';
 import { Condition } from '../support/async';
+import { splitChunks } from '../support/bytes';
+
+const MAX_WRITE_BYTES = 256 * 1024;
 
 /** Writes responses in the order of their requests, whatever order they become ready in. */
 export class ResponseQueue {
@@ -43,11 +46,18 @@ export class ResponseQueue {
       const firstEmptyIndex = this.slots.findIndex((slot) => slot.chunks === null);
       const readyCount = firstEmptyIndex === -1 ? this.slots.length : firstEmptyIndex;
       const chunks = this.slots.slice(0, readyCount).flatMap((slot) => slot.chunks ?? []);
-      await this.connection.write(chunks).catch(() => this.connection.close());
+      await this.writeChunks(chunks).catch(() => this.connection.close());
       this.slots.splice(0, readyCount);
-      this.onWrite();
       this.condition.notifyAll();
     }
     this.isWriting = false;
+  }
+
+  /** TLS copies each write, so a long response to a client that does not read goes in pieces. */
+  private async writeChunks(chunks: Uint8Array[]): Promise<void> {
+    const [head, tail] = splitChunks(chunks, MAX_WRITE_BYTES);
+    await this.connection.write(head);
+    this.onWrite();
+    if (tail.length > 0) await this.writeChunks(tail);
   }
 }

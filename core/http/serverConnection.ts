@@ -19,18 +19,9 @@ const MAX_PENDING_RESPONSE_COUNT = 1024;
 const LINGER_TIMEOUT_MS = 1000;
 const HEAD_TOO_LARGE_STATUS_CODE = 431;
 
-/** Every successful upload resolves with the same response object, which is encoded once. */
-const encodedResponses = new WeakMap<HttpResponse, Uint8Array[]>();
-
-function encodeDeferredResponse(response: HttpResponse): Uint8Array[] {
-  const chunks = encodedResponses.get(response) ?? encodeResponse(response, false);
-  encodedResponses.set(response, chunks);
-  return chunks;
-}
-
 /** Serves the requests of one client connection, with keep-alive and pipelining. */
 export class ServerConnection implements RequestConnection {
-  isEvictable = true;
+  isEvictable = () => true;
   private isWaitingForClient = true;
   private isClosed = false;
   private readonly reader: MessageReader;
@@ -59,8 +50,8 @@ export class ServerConnection implements RequestConnection {
     }
   }
 
-  protectFromEviction(): void {
-    this.isEvictable = false;
+  protectUntil(isEvictable: () => boolean): void {
+    this.isEvictable = isEvictable;
   }
 
   close(): void {
@@ -72,7 +63,7 @@ export class ServerConnection implements RequestConnection {
 
   private async serveRequest(head: MessageHead): Promise<void> {
     this.idleTimer.restart();
-    this.isEvictable = true;
+    this.isEvictable = () => true;
     this.isWaitingForClient = false;
     let result: HandlerResult;
     try {
@@ -103,7 +94,7 @@ export class ServerConnection implements RequestConnection {
   private sendDeferredResponse(head: MessageHead, response: Promise<HttpResponse>): Promise<void> {
     const fillSlot = this.responses.reserveSlot();
     const sendValue = (value: HttpResponse) =>
-      fillSlot(head.shouldKeepAlive ? encodeDeferredResponse(value) : encodeResponse(value, true));
+      fillSlot(encodeResponse(value, !head.shouldKeepAlive));
     response.then(sendValue, (error) => sendValue(this.handler.createErrorResponse(error)));
     return head.shouldKeepAlive
       ? this.responses.waitForPendingCount(MAX_PENDING_RESPONSE_COUNT)

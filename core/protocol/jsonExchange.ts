@@ -1,8 +1,9 @@
 import type { ZodType } from 'zod';
 
+import { assertBodySize } from '../http/body';
 import type { HttpClient } from '../http/httpClient';
 import { convertToBytes } from '../support/bytes';
-import { API_PREFIX, MAX_JSON_BODY_BYTES } from './constants';
+import { API_PREFIX, MAX_JSON_BODY_BYTES, MAX_PREPARE_BODY_BYTES } from './constants';
 import { getErrorCode, SidehopError } from './errors';
 import { parseRefusal } from './refusal';
 import { parseJson } from './validation';
@@ -32,6 +33,7 @@ export async function exchangeJson<Result>(
 ): Promise<Result> {
   const target = API_PREFIX + endpoint;
   const bodyBytes = body && convertToBytes(JSON.stringify(body));
+  assertBodySize(bodyBytes?.length ?? 0, MAX_PREPARE_BODY_BYTES);
   const requestChunks = bodyBytes
     ? [client.encodeHead('POST', target, bodyBytes.length), bodyBytes]
     : [client.encodeHead('GET', target, 0)];

@@ -4,11 +4,11 @@ import { parseJson } from './validation';
 
 /** An error response: thrown by the receiver to send it, and by the client on reading it. */
 export class Refusal extends SidehopError {
-  readonly details: RefusalDetails;
+  readonly body: RefusalDetails & { error: RefusalCode };
 
   constructor(code: RefusalCode, details: RefusalDetails = {}) {
     super(code, `The receiver refused the request with ${code}`);
-    this.details = details;
+    this.body = { error: code, ...details };
   }
 }
 

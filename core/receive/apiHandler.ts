@@ -58,8 +58,8 @@ export class ApiHandler implements RequestHandler {
     const refusalCode = REFUSAL_CODES.find((code) => code === getErrorCode(error));
     if (!refusalCode) this.context.reportError(error);
     const code = refusalCode ?? 'write_failed';
-    const details = error instanceof Refusal ? error.details : {};
-    return { statusCode: HTTP_STATUS_BY_ERROR_CODE[code], body: { error: code, ...details } };
+    const body = error instanceof Refusal ? error.body : { error: code };
+    return { statusCode: HTTP_STATUS_BY_ERROR_CODE[code], body };
   }
 
   private handleInfo(): HttpResponse {
@@ -71,7 +71,7 @@ export class ApiHandler implements RequestHandler {
 
   private async handlePrepare(request: HttpRequest): Promise<HttpResponse> {
     const { sessionId } = await this.prepareEndpoint.openSession(request);
-    request.connection.protectFromEviction();
+    this.enterSession(request, sessionId);
     return { statusCode: 202, body: { sessionId } };
   }
 
@@ -111,7 +111,7 @@ export class ApiHandler implements RequestHandler {
   private enterSession(request: HttpRequest, sessionId: string): ReceiveSession {
     const session = this.registry.getSession(sessionId);
     session.recordRequest();
-    if (!session.transfer.hasEnded()) request.connection.protectFromEviction();
+    request.connection.protectUntil(() => session.transfer.hasEnded());
     return session;
   }
 }

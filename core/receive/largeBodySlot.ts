@@ -7,9 +7,9 @@ const GRACE_PERIOD_MS = 1000;
 
 interface Holder {
   connection: RequestConnection;
-  acquiredAt: number;
-  initialByteCount: number;
   byteCount: number;
+  /** Each byte moves it later, but a fast start earns no more than the grace period. */
+  evictableAt: number;
 }
 
 /** Lets one connection at a time read a large body. A slow holder loses the slot to the next. */
@@ -22,8 +22,16 @@ export class LargeBodySlot {
   acquireSlot(connection: RequestConnection, byteCount: number): void {
     const time = this.clock.getMonotonicTime();
     if (this.holder && this.holder.connection !== connection) this.evictHolder(this.holder, time);
-    this.holder ??= { connection, acquiredAt: time, initialByteCount: byteCount, byteCount };
-    this.holder.byteCount = byteCount;
+    const graceEndsAt = time + GRACE_PERIOD_MS;
+    const holder = this.holder ?? { byteCount, evictableAt: graceEndsAt };
+    const earnedMs = (byteCount - holder.byteCount) / MIN_BYTES_PER_MS;
+    const evictableAt = Math.min(holder.evictableAt + earnedMs, graceEndsAt);
+    this.holder = { connection, byteCount, evictableAt };
+  }
+
+  /** The body is whole, and the time that its validation takes is not the holder's. */
+  preventEviction(connection: RequestConnection): void {
+    if (this.holder?.connection === connection) this.holder.evictableAt = Infinity;
   }
 
   releaseSlot(connection: RequestConnection): void {
@@ -31,8 +39,7 @@ export class LargeBodySlot {
   }
 
   private evictHolder(holder: Holder, time: number): void {
-    const expectedBytes = (time - holder.acquiredAt - GRACE_PERIOD_MS) * MIN_BYTES_PER_MS;
-    if (holder.byteCount - holder.initialByteCount >= expectedBytes) throw new Refusal('busy');
+    if (time <= holder.evictableAt) throw new Refusal('busy');
     holder.connection.close();
     this.holder = null;
   }

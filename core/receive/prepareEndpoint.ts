@@ -28,6 +28,8 @@ export class PrepareEndpoint {
   async openSession(request: HttpRequest): Promise<ReceiveSession> {
     const ip = request.connection.remoteIp;
     if (this.registry.rateLimiter.isLimited(ip)) throw new Refusal('rate_limited');
+    // A sender that has its last response may ask again before the clean-up has finished.
+    await this.registry.currentSession?.waitForCleanUp();
     const { sender: claim, offer, bodyLength } = await this.readBody(request);
     const unfinishedSession = this.registry.getUnfinishedSession();
     // Before the signature check: the challenge that a second sender signed has just been replaced.
@@ -53,6 +55,7 @@ export class PrepareEndpoint {
     try {
       admitBytes(0);
       const text = await readBodyText(request, MAX_PREPARE_BODY_BYTES, admitBytes);
+      this.largeBodySlot.preventEviction(request.connection);
       const bodyLength = text.length;
       return { bodyLength, ...(await parsePrepareBody(this.context.adapters.clock, text)) };
     } finally {

@@ -35,6 +35,8 @@ export class ReceiveSession {
   private readonly decisionTimer: Timer;
   private pinStage: PinStage | null = null;
   private uploadStage: UploadStage | null = null;
+  /** Built once: without a PIN, any client can make it huge and read it on many connections. */
+  private cancelRefusal: Refusal | null = null;
 
   constructor(
     private readonly context: TransferContext,
@@ -128,10 +130,15 @@ export class ReceiveSession {
     else this.transfer.endSession(errorCode);
   }
 
+  /** Resolves at once unless the session has its result and is still cleaning up. */
+  async waitForCleanUp(): Promise<void> {
+    await this.uploadStage?.cleanUp;
+  }
+
   // The sender's requests
 
   async getStatusResponse(): Promise<StatusResponse> {
-    await this.uploadStage?.cleanUp;
+    await this.waitForCleanUp();
     const { fields, itemList } = this.transfer;
     switch (fields.status) {
       case 'pending':
@@ -140,7 +147,8 @@ export class ReceiveSession {
       case 'locked':
         return this.getPinStage().getStatusResponse();
       case 'cancelled':
-        throw new Refusal('cancelled', { items: createItemReports(itemList) });
+        this.cancelRefusal ??= new Refusal('cancelled', { items: createItemReports(itemList) });
+        throw this.cancelRefusal;
       case 'declined':
       case 'expired':
         throw this.createEndRefusal(fields.status);

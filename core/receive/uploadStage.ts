@@ -31,7 +31,8 @@ export class UploadStage {
   private readonly directoriesCreated: Promise<void>;
   private readonly idleTimer: IdleTimer;
   private readonly incompleteItems = new Set<TransferItem>();
-  private lastConnection: RequestConnection | null = null;
+  /** The connection of the latest request for each unfinished item. */
+  private readonly connections = new Map<TransferItem, RequestConnection>();
 
   constructor(
     private readonly context: TransferContext,
@@ -57,9 +58,10 @@ export class UploadStage {
   async receiveUpload(request: HttpRequest, item: TransferItem, offset: number | undefined) {
     this.assertItemOpen(item);
     if ((offset ?? 0) > item.receivedBytes) throw new Refusal('offset_mismatch');
-    this.adoptConnection(request.connection, offset !== undefined || item.status === 'active');
+    this.adoptConnection(item, request.connection);
     try {
       const file = await this.readBody(request, item, offset ?? 0);
+      this.assertItemOpen(item);
       this.incompleteItems.delete(item);
       return { commit: (file.commit ??= this.commitFile(file)) };
     } catch (error) {
@@ -96,12 +98,11 @@ export class UploadStage {
     const file = this.openFile(item, await this.prepareDirectory(item));
     let position = offset;
     while (request.hasUnreadBody()) {
-      if (this.files.backlog.isFull()) await this.files.backlog.waitForCapacity();
+      if (this.files.backlog.isFull()) await this.waitForDisk();
       const chunks = await request.readBodyChunks();
       this.assertItemOpen(item);
       position = this.appendChunks(file, chunks, position);
     }
-    this.assertItemOpen(item);
     if (position !== item.size) throw new Refusal('size_mismatch');
     return file;
   }
@@ -119,6 +120,11 @@ export class UploadStage {
     return endPosition;
   }
 
+  private async waitForDisk(): Promise<void> {
+    await this.files.backlog.waitForCapacity();
+    this.idleTimer.restart();
+  }
+
   private async prepareDirectory(item: TransferItem) {
     await this.directoriesCreated;
     this.assertItemOpen(item);
@@ -131,6 +137,8 @@ export class UploadStage {
       if (this.incompleteItems.size >= MAX_INCOMPLETE_UPLOAD_COUNT)
         throw new Refusal('invalid_state');
       this.incompleteItems.add(item);
+      // The time that the disk took to open the directory does not count against the sender.
+      this.idleTimer.restart();
       this.transfer.itemList.setProgress(item, 0);
     }
     return this.files.openFile(item, directory);
@@ -144,8 +152,7 @@ export class UploadStage {
       this.recordFailure(file.item, errorCode);
       throw new Refusal(errorCode);
     }
-    this.recordRequest();
-    this.endSessionIfFinished();
+    this.releaseItem(file.item);
   }
 
   private async createEmptyDirectories(): Promise<void> {
@@ -158,9 +165,10 @@ export class UploadStage {
   }
 
   /** A request that continues an upload closes the connection that the sender has given up. */
-  private adoptConnection(connection: RequestConnection, isContinuation: boolean): void {
-    if (isContinuation && connection !== this.lastConnection) this.lastConnection?.close();
-    this.lastConnection = connection;
+  private adoptConnection(item: TransferItem, connection: RequestConnection): void {
+    const previousConnection = this.connections.get(item);
+    if (previousConnection !== connection) previousConnection?.close();
+    this.connections.set(item, connection);
   }
 
   private assertItemOpen(item: TransferItem): void {
@@ -174,9 +182,15 @@ export class UploadStage {
   }
 
   private recordFailure(item: TransferItem, errorCode: ErrorCode): void {
-    this.incompleteItems.delete(item);
     this.transfer.itemList.abandonItem(item, errorCode);
     if (errorCode === 'insufficient_storage') void this.endSession(errorCode);
+    this.releaseItem(item);
+  }
+
+  private releaseItem(item: TransferItem): void {
+    this.incompleteItems.delete(item);
+    this.connections.delete(item);
+    this.recordRequest();
     this.endSessionIfFinished();
   }
 

@@ -26,6 +26,7 @@ export class PeerClient {
         return await exchangeJson(connection, exchange);
       } finally {
         idleTimer.stop();
+        if (!connection.isReusable) this.dropConnection();
       }
     });
   }

@@ -37,8 +37,8 @@ export class PinEntry {
     } catch (error) {
       if (error instanceof Refusal && (error.code === 'wrong_pin' || error.code === 'locked')) {
         this.applyAttempts(
-          error.details.remainingAttemptCount ?? 0,
-          error.details.lockoutRemainingMs ?? 0,
+          error.body.remainingAttemptCount ?? 0,
+          error.body.lockoutRemainingMs ?? 0,
         );
       }
       throw error;

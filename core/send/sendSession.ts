@@ -138,7 +138,7 @@ export class SendSession {
 
   private applyRefusal(error: unknown): void {
     if (!(error instanceof Refusal)) return;
-    const { items = [], isTimeout } = error.details;
+    const { items = [], isTimeout } = error.body;
     applyItemReports(this.transfer.itemList, items);
     if (isTimeout) this.transfer.updateFields({ isDecisionTimeout: true });
   }

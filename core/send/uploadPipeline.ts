@@ -91,13 +91,11 @@ export class UploadPipeline {
     }
   }
 
-  /** Any `offset`, even 0, makes the receiver close the connection that this one replaces. */
   private startRequest({ item, offset }: Upload): Uint8Array {
     const { connection, remoteSession, isContinuation } = this.options;
-    const hasOffset = offset > 0 || (isContinuation && this.lastStartedItem === null);
     this.lastStartedItem = item;
     this.unansweredItems.push(item);
-    const target = remoteSession.getUploadTarget(item.id, hasOffset ? offset : null);
+    const target = remoteSession.getUploadTarget(item.id, isContinuation ? offset : null);
     return connection.encodeHead('PUT', target, item.size - offset);
   }
 

@@ -1,3 +1,4 @@
+import type { HttpClient } from '../http/httpClient';
 import type { EngineAdapters } from '../interfaces/engineAdapters';
 import { RECONNECT_INTERVAL_MS } from '../protocol/constants';
 import { type ErrorCode, SidehopError } from '../protocol/errors';
@@ -81,7 +82,7 @@ export class Uploader {
 
   private async runPipeline(isContinuation: boolean): Promise<void> {
     const { adapters, itemList, poller, remoteSession, scope, setReconnecting } = this.options;
-    const connection = await scope.waitFor(remoteSession.client.takeConnection());
+    const connection = await this.takeConnection();
     setReconnecting(false);
     const onProgress = () => poller.recordProgress();
     const options = { adapters, remoteSession, connection, itemList, isContinuation, onProgress };
@@ -93,6 +94,18 @@ export class Uploader {
       await scope.waitFor(
         remoteSession.sendCancel({ fileId: error.item.id, error: error.errorCode }),
       );
+    }
+  }
+
+  /** A connection that opens only after the session was aborted is closed. */
+  private async takeConnection(): Promise<HttpClient> {
+    const { remoteSession, scope } = this.options;
+    const connection = remoteSession.client.takeConnection();
+    try {
+      return await scope.waitFor(connection);
+    } catch (error) {
+      connection.then((lateConnection) => lateConnection.close()).catch(() => undefined);
+      throw error;
     }
   }
 

@@ -33,7 +33,7 @@ export class SessionStorage {
 
   async getFreeBytes(): Promise<number | null> {
     const root = await this.openDirectory('');
-    return this.context.adapters.downloadStorage.getFreeBytes(root.uri);
+    return this.backlog.trackTask(this.context.adapters.downloadStorage.getFreeBytes(root.uri));
   }
 
   openDirectory(directoryPath: string): Promise<OutputDirectory> {

@@ -25,7 +25,7 @@ export interface EmptyDirectory {
   isSelected: boolean;
 }
 
-export function hasItemEnded({ status }: TransferItem): boolean {
+export function hasItemEnded({ status }: Pick<TransferItem, 'status'>): boolean {
   return status !== 'queued' && status !== 'active';
 }
 
@@ -55,7 +55,8 @@ export class ItemList {
   revision = 0;
   selectionRevision = 0;
   private readonly itemsById = new Map<string, TransferItem>();
-  private firstFailedItem: TransferItem | null = null;
+  /** No item before this index has failed. */
+  private firstFailedIndex = Infinity;
   /** The sizes of failed and cancelled items. */
   private abandonedBytes = 0;
 
@@ -104,7 +105,8 @@ export class ItemList {
   }
 
   getFirstErrorCode(): ErrorCode | null {
-    return this.firstFailedItem?.errorCode ?? null;
+    while (this.items[this.firstFailedIndex]?.errorCode === null) this.firstFailedIndex += 1;
+    return this.items[this.firstFailedIndex]?.errorCode ?? null;
   }
 
   setItemSelected(item: TransferItem, isSelected: boolean): void {
@@ -125,7 +127,7 @@ export class ItemList {
     this.recordChange();
   }
 
-  /** An item's first result is final: this and the methods below ignore an item that has ended. */
+  /** Like `completeItem` and `abandonItem`, ignores an item that has ended. */
   setProgress(
     item: TransferItem,
     receivedBytes: number,
@@ -150,8 +152,17 @@ export class ItemList {
     }
     item.errorCode = errorCode;
     this.totals.failedCount += 1;
-    if (item.index < (this.firstFailedItem?.index ?? Infinity)) this.firstFailedItem = item;
+    this.firstFailedIndex = Math.min(this.firstFailedIndex, item.index);
     this.updateItem(item, 'failed', 0);
+  }
+
+  /** Queues a failed item again. Has no effect on any other. */
+  clearFailure(item: TransferItem): void {
+    if (item.status !== 'failed') return;
+    this.abandonedBytes -= item.size;
+    this.totals.failedCount -= 1;
+    item.errorCode = null;
+    this.updateItem(item, 'queued', 0);
   }
 
   private updateItem(item: TransferItem, status: ItemStatus, receivedBytes: number): void {

@@ -1,5 +1,5 @@
 import type { ItemReport } from '../protocol/schemas';
-import type { ItemList } from './itemList';
+import { hasItemEnded, type ItemList } from './itemList';
 
 /** The receiver's record, as `/status` sends it. */
 export function createItemReports(itemList: ItemList): ItemReport[] {
@@ -16,6 +16,8 @@ export function applyItemReports(itemList: ItemList, reports: ItemReport[]): voi
   for (const { id, status, receivedBytes, error } of reports) {
     const item = itemList.findItem(id);
     if (!item) continue;
+    // The sender's own record of a failure is provisional.
+    if (hasItemEnded({ status })) itemList.clearFailure(item);
     if (status === 'done') itemList.completeItem(item);
     else if (status === 'cancelled') itemList.abandonItem(item, 'cancelled');
     else if (status === 'failed') itemList.abandonItem(item, error ?? 'write_failed');

@@ -90,7 +90,8 @@ function createTlsServer({ credentials, onConnection }: ListenOptions): Server {
     cert: credentials.certPem,
     key: credentials.privateKeyPem,
   });
-  const server = createServer((tcpSocket) => {
+  // A client may close its sending side after a request, and still expects the response.
+  const server = createServer({ allowHalfOpen: true }, (tcpSocket) => {
     // The address is missing if the peer has already reset the connection.
     const remoteIp = tcpSocket.remoteAddress;
     const socket = new TLSSocket(tcpSocket, { isServer: true, secureContext });

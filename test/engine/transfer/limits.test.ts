@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { formatRequestHead } from '../../support/testClient';
 import { startDevicePair } from '../../support/testNetwork';
-import { transferFiles } from '../../support/transferSteps';
+import { selectFiles, transferFiles } from '../../support/transferSteps';
 import { createRefusal, openPendingSession, startReceiverWithClient } from './rawSession';
 
 const FILE = { relativePath: 'a.txt', size: 5 };
@@ -57,6 +57,16 @@ describe('size limits', () => {
     expect(response.statusCode).toBe(expectedStatusCode);
   });
 
+  it('does not send a request of over 64 MiB', async () => {
+    const { sender, receiver, network } = await startDevicePair();
+    const directoryPath = Array(16).fill('d'.repeat(250)).join('/');
+    const paths = Array.from({ length: 17_000 }, (_, index) => `${directoryPath}/${index}`);
+    await selectFiles(sender, Object.fromEntries(paths.map((path) => [path, ''])));
+    await sender.engine.sendFiles(receiver.peer, true);
+    expect((await sender.waitForOutgoing('failed')).errorCode).toBe('request_too_large');
+    expect(network.requestLog.map(({ endpoint }) => endpoint)).not.toContain('prepare');
+  });
+
   it('refuses a body of too many JSON values without parsing it', async () => {
     const { client } = await startReceiverWithClient();
     expect(await client.sendRequest('POST', 'prepare', '['.repeat(2 * MIB))).toEqual(
@@ -82,6 +92,14 @@ describe('a /prepare body over 1 MiB', () => {
   it('is read in place of one that arrives very slowly', async () => {
     const { client, clock } = await startReceiverWithClient();
     await startRequest(client, 'prepare', 2 * MIB);
+    await clock.advance(2000);
+    expect((await client.prepareFiles([FILE], { padding: 'x'.repeat(MIB) })).statusCode).toBe(202);
+  });
+
+  it('is read in place of one that stopped after a fast start', async () => {
+    const { client, clock } = await startReceiverWithClient();
+    const connection = await startRequest(client, 'prepare', 9 * MIB);
+    await connection.write(new Uint8Array(8 * MIB));
     await clock.advance(2000);
     expect((await client.prepareFiles([FILE], { padding: 'x'.repeat(MIB) })).statusCode).toBe(202);
   });
@@ -111,6 +129,17 @@ describe('connection limits', () => {
     expect((await transferFiles(sender, receiver, { 'a.txt': 'a' })).outgoing.status).toBe(
       'completed',
     );
+  });
+
+  it('serves an address whose 8 idle connections belong to an ended session', async () => {
+    const { client, sessionId, receiver } = await openPendingSession();
+    for (let index = 0; index < 8; index += 1) {
+      await client
+        .openConnection()
+        .write(formatRequestHead('GET', `status?sessionId=${sessionId}`));
+    }
+    await receiver.engine.declineRequest(receiver.state.incomingTransfer.id);
+    expect((await client.prepareFiles([FILE])).statusCode).toBe(202);
   });
 
   it('closes a connection whose head takes 15 s, although bytes keep arriving', async () => {

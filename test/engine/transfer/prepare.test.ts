@@ -8,7 +8,13 @@ import {
   sendRequest,
   transferFiles,
 } from '../../support/transferSteps';
-import { createRefusal, openPendingSession, startReceiverWithClient } from './rawSession';
+import {
+  createRefusal,
+  delayCalls,
+  openPendingSession,
+  openVerifiedSession,
+  startReceiverWithClient,
+} from './rawSession';
 
 const FILE = { relativePath: 'a.txt', size: 5 };
 
@@ -62,6 +68,13 @@ describe('POST /prepare', () => {
   it('refuses a second unsigned request as busy', async () => {
     const { client } = await openPendingSession();
     expect(await client.prepareFiles([FILE])).toEqual(createRefusal(409, 'busy'));
+  });
+
+  it('is not busy right after the last upload of the previous session', async () => {
+    const { client, sessionId, receiver, clock } = await openVerifiedSession();
+    delayCalls(clock, receiver.keyValueStore, 'setItem', 100);
+    await client.uploadFile(sessionId, '0', 'hello');
+    expect((await client.prepareFiles([FILE])).statusCode).toBe(202);
   });
 
   it('refuses a second sender as busy and keeps the first', async () => {

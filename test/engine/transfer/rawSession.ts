@@ -1,3 +1,5 @@
+import { waitForDuration } from '@sidehop/core';
+
 import { formatRequestHead } from '../../support/testClient';
 import { createTestNetwork } from '../../support/testNetwork';
 import { acceptRequest } from '../../support/transferSteps';
@@ -32,4 +34,10 @@ export async function openVerifiedSession(files = ONE_FILE) {
 
 export function createRefusal(statusCode, error, details = {}) {
   return { statusCode, body: { error, ...details } };
+}
+
+export function delayCalls(clock, adapter, methodName, delayMs) {
+  const callMethod = adapter[methodName].bind(adapter);
+  adapter[methodName] = (...args) =>
+    waitForDuration(clock, delayMs).then(() => callMethod(...args));
 }

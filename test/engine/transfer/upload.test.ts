@@ -1,7 +1,7 @@
 import { MIB } from '@sidehop/core';
 import { describe, expect, it } from 'vitest';
 
-import { createRefusal, openVerifiedSession } from './rawSession';
+import { createRefusal, delayCalls, openVerifiedSession } from './rawSession';
 
 const DONE = { statusCode: 200, body: { status: 'done' } };
 const CHUNKED = { 'Transfer-Encoding': 'chunked' };
@@ -103,6 +103,25 @@ describe('PUT /upload', () => {
   });
 });
 
+describe('a slow disk', () => {
+  it('does not time the session out while it reports its free space', async () => {
+    const { client, sessionId, receiver, clock } = await openVerifiedSession();
+    delayCalls(clock, receiver.adapters.downloadStorage, 'getFreeBytes', 20_000);
+    expect(await client.uploadFile(sessionId, '0', 'hello')).toEqual(DONE);
+  });
+
+  it('leaves the client its 15 s after a late 100 Continue', async () => {
+    const { client, receiver, clock, formatUploadHead } = await openVerifiedSession();
+    delayCalls(clock, receiver.adapters.downloadStorage, 'openRoot', 14_000);
+    const connection = client.openConnection();
+    await connection.write(formatUploadHead('0', { 'Content-Length': 5, Expect: '100-continue' }));
+    await connection.readResponse();
+    await clock.advance(14_000);
+    await connection.write('hello');
+    expect(await connection.readResponse()).toEqual(DONE);
+  });
+});
+
 describe('an interrupted upload', () => {
   it.each([
     { offset: 6, body: 'ghij' },
@@ -119,6 +138,17 @@ describe('an interrupted upload', () => {
     const continuedAt = clock.getTime();
     expect(await connection.readResponse()).toBeNull();
     expect(clock.getTime()).toBe(continuedAt);
+  });
+
+  it('leaves the connection of a parallel upload open when it continues', async () => {
+    const { client, sessionId, formatUploadHead } = await openVerifiedSession(TWO_FILES);
+    const connections = [client.openConnection(), client.openConnection()];
+    for (const [index, connection] of connections.entries()) {
+      await connection.write(formatUploadHead(index, { 'Content-Length': 5 }), 'he');
+    }
+    await client.uploadFile(sessionId, '0', 'llo', 2);
+    await connections[1].write('llo');
+    expect(await connections[1].readResponse()).toEqual(DONE);
   });
 
   it('refuses an offset past the received bytes and changes nothing', async () => {
