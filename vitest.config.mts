@@ -39,6 +39,7 @@ export default defineConfig({
         test: {
           name: 'lan',
           include: ['test/lan/**/*.test.ts'],
+          globalSetup: 'test/lan/support/globalSetup.ts',
           testTimeout: 300_000,
           hookTimeout: 120_000,
         },

@@ -1,0 +1,1 @@
+export { assertLanRequirements as setup } from '@sidehop/dev/lan/requirements';
