@@ -1,8 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useState } from 'react';
 
 import { usePlatformServices } from '../platform/context';
 import type { PermissionKind, PermissionStatus } from '../platform/types';
+import { useForegroundEffect } from './useForegroundEffect';
 import { useToast } from './useToast';
 
 /** Reads the status again whenever the app returns, as it does from the system's settings. */
@@ -11,16 +11,10 @@ export function usePermission(kind: PermissionKind) {
   const { showError } = useToast();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
-  useEffect(() => {
-    function refreshStatus() {
-      permissions?.getStatus(kind).then(setStatus, showError);
-    }
-    refreshStatus();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshStatus();
-    });
-    return () => subscription.remove();
+  const refreshStatus = useCallback(() => {
+    permissions?.getStatus(kind).then(setStatus, showError);
   }, [permissions, kind, showError]);
+  useForegroundEffect(refreshStatus);
 
   /** Resolves with `false` if the permission is denied. */
   const requestPermission = useCallback(async () => {
