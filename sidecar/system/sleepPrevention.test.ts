@@ -11,7 +11,8 @@ const incoming = (status) => ({ incomingTransfer: { status } });
 
 it.each([
   [0, 'no transfer exists', []],
-  [1, 'a transfer makes progress', [outgoing('pending'), outgoing('transferring')]],
+  [0, 'a request awaits a decision', [incoming('pending')]],
+  [1, 'a transfer makes progress', [outgoing('awaitingPin'), outgoing('transferring')]],
   [0, 'the transfer has ended', [incoming('transferring'), incoming('failed')]],
   [
     1,

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 
-import { isEndedStatus, type LocalEngine } from '@sidehop/core';
+import { isEndedStatus, type LocalEngine, type TransferState } from '@sidehop/core';
 
 import { createPowerShellCommand, type SystemCommand } from './commands';
 
@@ -40,12 +40,16 @@ export function preventSleepDuringTransfers(
   let releaseLock: (() => void) | null = null;
   engine.subscribe(() => {
     const { outgoingTransfer, incomingTransfer } = engine.getState();
-    const transfers = [outgoingTransfer, incomingTransfer];
-    if (transfers.some((transfer) => transfer && !isEndedStatus(transfer.status))) {
+    if (needsWakeLock(outgoingTransfer) || needsWakeLock(incomingTransfer)) {
       releaseLock ??= acquireLock();
     } else {
       releaseLock?.();
       releaseLock = null;
     }
   });
+}
+
+/** Excludes a pending request, so that no peer can start processes here without consent. */
+function needsWakeLock(transfer: TransferState | null): boolean {
+  return transfer !== null && transfer.status !== 'pending' && !isEndedStatus(transfer.status);
 }
