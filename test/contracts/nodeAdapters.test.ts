@@ -1,3 +1,4 @@
+import { systemClock } from '@sidehop/core';
 import {
   createFileKeyValueStore,
   createNodeDownloadStorage,
@@ -8,9 +9,11 @@ import {
   nodeCryptoProvider,
 } from '@sidehop/sidecar/adapters';
 
+import { describeClockContract } from './clock';
 import { describeCryptoProviderContract } from './cryptoProvider';
 import { describeDownloadStorageContract } from './downloadStorage';
 import { describeFileSourceContract } from './fileSource';
+import { waitUntil } from './fixture';
 import { describeKeyValueStoreContract } from './keyValueStore';
 import { describeMulticastSocketContract } from './multicastSocket';
 import { describeNetworkMonitorContract } from './networkMonitor';
@@ -62,3 +65,5 @@ describeKeyValueStoreContract('Node', () => {
 });
 
 describeCryptoProviderContract('Node', nodeCryptoProvider);
+
+describeClockContract('system', () => ({ clock: systemClock, advanceUntil: waitUntil }));

@@ -2,10 +2,12 @@ import { DEFAULT_PORT, systemClock } from '@sidehop/core';
 import { MemoryDisk } from '@sidehop/dev/memory/disk';
 import { DEFAULT_DOWNLOAD_PATH, MemoryDownloadStorage } from '@sidehop/dev/memory/downloadStorage';
 import { MemoryFileSource } from '@sidehop/dev/memory/fileSource';
+import { ManualClock } from '@sidehop/dev/memory/manualClock';
 import { MemoryNetwork } from '@sidehop/dev/memory/network';
 import { MemoryKeyValueStore, MemorySecretStore } from '@sidehop/dev/memory/stores';
 import { LoopbackNetwork } from '@sidehop/dev/preview/server/loopbackNetwork';
 
+import { describeClockContract } from './clock';
 import { describeDownloadStorageContract } from './downloadStorage';
 import { describeFileSourceContract } from './fileSource';
 import { describeKeyValueStoreContract } from './keyValueStore';
@@ -83,4 +85,9 @@ describeKeyValueStoreContract('in memory', () => {
 describeSecretStoreContract('in memory', () => {
   const store = new MemorySecretStore();
   return { openStore: () => store, lockStore: () => (store.isLocked = true) };
+});
+
+describeClockContract('manual', () => {
+  const clock = new ManualClock();
+  return { clock, advanceUntil: (isSatisfied) => clock.advanceUntil(isSatisfied) };
 });
