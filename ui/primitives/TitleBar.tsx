@@ -26,6 +26,11 @@ export function TitleBar({ button, title }: { button: ReactNode; title?: string 
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: PAGE_MARGIN },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: PAGE_MARGIN,
+    paddingBottom: 4,
+  },
   title: { flex: 1, marginRight: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
 });

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak `sentences` whenever they change. */
+import { useIsInert } from './InertView';
+
+/** Has a screen reader speak `sentences` whenever they change, unless the caller is covered. */
 export function useAnnouncement(...sentences: (string | null | undefined)[]): void {
-  const message = sentences.filter(Boolean).join('. ');
+  const message = useIsInert() ? '' : sentences.filter(Boolean).join('. ');
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);

@@ -1,3 +1,4 @@
+import { neverSettle } from '@sidehop/dev/gallery/engine/scriptedEngine';
 import { createPermissions } from '@sidehop/dev/gallery/platformServices';
 import {
   createDiscoveredDevice,
@@ -42,6 +43,19 @@ describe('scanning', () => {
     await performSteps(openTab('Send'));
 
     expect(engine.startScan).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not report an interrupted scan as "No devices found"', async () => {
+    const { engine } = await renderApp({
+      ...SEND_STATES['send-first-scan'],
+      commands: () => ({ startScan: neverSettle }),
+      steps: [openTab('Settings')],
+    });
+    await updateState(engine, { scan: { status: 'finished' } });
+
+    await performSteps(openTab('Send'));
+
+    expect(screen.queryByText('No devices found')).toBeNull();
   });
 
   it.each([

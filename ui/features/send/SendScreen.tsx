@@ -32,10 +32,7 @@ function DeviceBrowser({ flow }: { flow: SendFlow }) {
   const { showError } = useToast();
   const { isDenied, openSettings } = usePermission('localNetwork');
   const hasNetwork = useEngineState((state) => state.localIps.length > 0);
-  const hasFoundNothing = useEngineState(
-    (state) => state.scan.status === 'finished' && state.discoveredDevices.length === 0,
-  );
-  const startScan = useScan(hasNetwork && !isDenied);
+  const { startScan, hasFoundNothing } = useScan(hasNetwork && !isDenied);
   const title = text.common.tabs.Send;
 
   if (!hasNetwork) {

@@ -1,10 +1,10 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, type ParamListBase } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useEngine, useEngineState, useToast } from '../../state';
 
-/** Scans whenever the user comes to the Send tab. Returns the function that scans again. */
+/** Scans whenever the user comes to the Send tab. */
 export function useScan(isNetworkUsable: boolean) {
   const engine = useEngine();
   const navigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
@@ -12,16 +12,24 @@ export function useScan(isNetworkUsable: boolean) {
   const status = useEngineState((state) => state.scan.status);
   const canScan = useIsFocused() && isNetworkUsable;
   const couldScan = useRef(canScan);
-  const startScan = useCallback(
-    () => void engine.startScan().catch(showError),
-    [engine, showError],
-  );
+  const hasNoDevices = useEngineState((state) => state.discoveredDevices.length === 0);
+  const [isInterrupted, setIsInterrupted] = useState(false);
+
+  const startScan = useCallback(() => {
+    engine
+      .startScan()
+      .finally(() => setIsInterrupted(false))
+      .catch(showError);
+  }, [engine, showError]);
 
   useEffect(() => {
     // `idle` is the status at launch, and again after a change of network.
     if (canScan && (status === 'idle' || !couldScan.current)) startScan();
-    // Probes would compete with a transfer for the network.
-    if (!canScan && couldScan.current) engine.stopScan().catch(showError);
+    if (!canScan && couldScan.current) {
+      // Probes would compete with a transfer for the network.
+      engine.stopScan().catch(showError);
+      setIsInterrupted(true);
+    }
     couldScan.current = canScan;
   }, [canScan, status, engine, startScan, showError]);
 
@@ -30,5 +38,5 @@ export function useScan(isNetworkUsable: boolean) {
     return navigation.addListener('tabPress', startScan);
   }, [canScan, status, navigation, startScan]);
 
-  return startScan;
+  return { startScan, hasFoundNothing: status === 'finished' && hasNoDevices && !isInterrupted };
 }

@@ -2,8 +2,9 @@ import type { ItemStatus, TransferRow } from '@sidehop/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { FileListRow } from '../../components';
 import { formatByteProgress, formatBytes, formatDirectoryDetails, joinDetails } from '../../format';
@@ -33,7 +34,7 @@ function describeRow(row: TransferRow): string {
   }
 }
 
-export function TransferItemRow({ row }: { row: TransferRow }) {
+function TransferItemContent({ row }: { row: TransferRow }) {
   const isFile = row.kind === 'file';
   // A directory has a row only among what arrived.
   const status = isFile ? row.status : 'done';
@@ -58,5 +59,10 @@ export function TransferItemRow({ row }: { row: TransferRow }) {
     </FileListRow>
   );
 }
+
+/** Rows are fetched ten times a second, on the thread that also moves a phone's bytes. */
+export const TransferItemRow = memo(TransferItemContent, (previous, next) =>
+  shallow(previous.row, next.row),
+);
 
 const styles = StyleSheet.create({ progress: { paddingVertical: 5 } });
