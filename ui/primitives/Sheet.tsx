@@ -23,6 +23,8 @@ import { useSheetMotion } from './useSheetMotion';
 import { useShortcuts } from './useShortcuts';
 
 const MAX_CENTERED_HEIGHT = 760;
+/** The grabber's touch area reaches over the content by this much, to be 44 points high. */
+const DRAG_OVERLAP = 17;
 
 interface SheetProps {
   label: string;
@@ -74,7 +76,7 @@ function SheetPanel({
 
   const closeButton = <CloseButton onPress={onClose} />;
   const header = (
-    <View collapsable={false} style={styles.header}>
+    <View style={styles.header}>
       <View style={[styles.grabber, !isWide && { backgroundColor: colors.mutedText }]} />
       {hasTitleBar && <TitleBar button={closeButton} title={label} />}
     </View>
@@ -101,9 +103,11 @@ function SheetPanel({
           ]}
         >
           {SheetDragArea && !isWide ? (
-            <SheetDragArea dragOffset={dragOffset} onDragEnd={endDrag}>
-              {header}
-            </SheetDragArea>
+            <View style={!hasTitleBar && styles.dragArea}>
+              <SheetDragArea dragOffset={dragOffset} onDragEnd={endDrag}>
+                <View style={!hasTitleBar && styles.dragContent}>{header}</View>
+              </SheetDragArea>
+            </View>
           ) : (
             header
           )}
@@ -139,6 +143,8 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   header: { gap: 3, paddingTop: 8, paddingBottom: 14 },
+  dragArea: { marginBottom: -DRAG_OVERLAP, zIndex: 1 },
+  dragContent: { paddingBottom: DRAG_OVERLAP },
   grabber: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3, opacity: 0.45 },
   floatingButton: { position: 'absolute', top: PAGE_MARGIN, left: PAGE_MARGIN, zIndex: 1 },
 });
