@@ -64,7 +64,8 @@ export class MemoryDownloadStorage implements DownloadStorage {
   }
 
   deleteParts(rootUri: string, partPrefix: string): Promise<void> {
-    return runAsync(() => {
+    return runWithErrorCode('write_failed', () => {
+      this.assertDirectory(rootUri);
       for (const { segments, entry } of this.disk.walkTree(rootUri)) {
         const isPart = entry.name.startsWith(partPrefix) && entry.name.endsWith('.part');
         if (isPart) this.removeFile([rootUri, ...segments].join('/'));
@@ -141,11 +142,16 @@ export class MemoryDownloadStorage implements DownloadStorage {
   }
 
   private getChildPath(directoryPath: string, name: string): string {
-    if (this.disk.findEntry(directoryPath)?.kind !== 'directory') {
-      throw new Error(`"${directoryPath}" is not a directory.`);
-    }
     const childPath = `${directoryPath}/${name}`;
+    this.assertDirectory(directoryPath);
     this.disk.assertAccess(childPath);
     return childPath;
+  }
+
+  private assertDirectory(path: string): void {
+    this.disk.assertAccess(path);
+    if (this.disk.findEntry(path)?.kind !== 'directory') {
+      throw new Error(`"${path}" is not a directory.`);
+    }
   }
 }
