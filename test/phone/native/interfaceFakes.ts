@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { NativeModules } from 'react-native';
+import { ReanimatedModule } from 'react-native-reanimated/src/ReanimatedModule';
 
 import { installExpoModule } from './expoModules';
 
@@ -43,3 +44,6 @@ NativeModules.KeyboardController = {
   setInputMode() {},
   setDefaultMode() {},
 };
+
+// Under Jest, reanimated's stand-in for its native module throws on these two calls.
+Object.assign(ReanimatedModule, { registerEventHandler() {}, unregisterEventHandler() {} });
