@@ -17,6 +17,8 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+const TRANSFORM_IGNORE_PATTERNS = [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`];
+
 function createProject(platform, preset) {
   const [transformer, babelOptions] = preset.transform[SCRIPT_PATTERN];
   const babelTransform = [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }];
@@ -30,12 +32,37 @@ function createProject(platform, preset) {
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/ui/layoutMocks.ts'],
     transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: TRANSFORM_IGNORE_PATTERNS,
+  };
+}
+
+/** Resolves `react-native` to the host's own package, as the React Native CLI does for Metro. */
+function createDesktopProject(platform) {
+  const hostDirectory = `<rootDir>/node_modules/react-native-${platform}`;
+  const babelTransform = ['babel-jest', { configFile: './desktop/babel.config.js' }];
+  return {
+    displayName: platform,
+    roots: ['<rootDir>/test/desktop'],
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    moduleNameMapper: { '^react-native(|/.+)$': `${hostDirectory}$1` },
+    testEnvironment: `${hostDirectory}/jest/react-native-env.js`,
+    setupFiles: [
+      `${hostDirectory}/jest/setup.js`,
+      '<rootDir>/test/desktop/native/setup.ts',
+      '<rootDir>/test/ui/layoutMocks.ts',
+    ],
+    transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: TRANSFORM_IGNORE_PATTERNS,
   };
 }
 
 module.exports = {
-  projects: [createProject('ios', getIOSPreset()), createProject('android', getAndroidPreset())],
+  projects: [
+    createProject('ios', getIOSPreset()),
+    createProject('android', getAndroidPreset()),
+    createDesktopProject('windows'),
+    createDesktopProject('macos'),
+  ],
   // The first test of a file also pays for transforming the modules that React Native loads lazily.
   testTimeout: 120_000,
 };

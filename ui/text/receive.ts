@@ -52,8 +52,8 @@ export const receive = {
   },
   ended: {
     timeoutTitle: 'You missed a request',
-    timeoutMessage: (name: string, content: string) =>
-      `${name} offered ${content} and got no answer in 2 minutes. Ask the sender to try again.`,
+    timeoutMessage: (name: string) =>
+      `${name} got no answer within 2 minutes. Ask the sender to try again.`,
     expiredMessage: (name: string) =>
       `It wasn’t entered on ${name} within 5 minutes. Ask the sender to try again.`,
     cancelledTitle: 'Request cancelled',

@@ -3,6 +3,8 @@ import { DEFAULT_PORT, type ReceiverState } from '@sidehop/core';
 import { rejectWith } from '../engine/scriptedEngine';
 import { createPermissions } from '../platformServices';
 import { LONG_NAMED_DEVICE, PIXEL_9 } from '../samples/devices';
+import { getRelativeTime } from '../samples/time';
+import { createIncomingTransfer } from '../samples/transfers';
 import { openTab, press } from '../steps';
 import type { GalleryStates } from '../types';
 
@@ -32,6 +34,17 @@ export const RECEIVE_STATES = {
   'receive-directory-unavailable': {
     state: { downloadDirectory: { status: 'unavailable' } },
     steps,
+  },
+  'receive-stop-confirmation': {
+    state: {
+      receiver: RECEIVER_ON,
+      incomingTransfer: createIncomingTransfer({
+        status: 'transferring',
+        startedAt: getRelativeTime(-17),
+        sentBytes: 1.5e9,
+      }),
+    },
+    steps: [press('button', 'Hide transfer'), ...steps, press('switch', 'Ready to receive')],
   },
   'receive-permission-denied': { services: { permissions: createPermissions('denied') }, steps },
 } satisfies GalleryStates;

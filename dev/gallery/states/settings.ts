@@ -20,7 +20,7 @@ function createSettingsState(...steps: Step[]): GalleryState {
 }
 
 function createNameState(name: string, ...steps: Step[]): GalleryState {
-  return createSettingsState(press('button', /^Device name/), typeText('Name', name), ...steps);
+  return createSettingsState(press('button', /Device name$/), typeText('Name', name), ...steps);
 }
 
 function createSavedDeviceState(...steps: Step[]): GalleryState {

@@ -4,7 +4,6 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useEffect } from 'react';
 
-import { formatContentCount } from '../../format';
 import { Button, Hero, IconDisc, Sheet } from '../../primitives';
 import { useEngine, useToast } from '../../state';
 import { text } from '../../text';
@@ -18,7 +17,7 @@ function describeOutcome({ transfer, senderName }: RequestProps) {
       return {
         artwork: <IconDisc icon={BellOff} tone="neutral" />,
         title: ended.timeoutTitle,
-        message: ended.timeoutMessage(senderName, formatContentCount(transfer)),
+        message: ended.timeoutMessage(senderName),
       };
     case 'expired':
       return {

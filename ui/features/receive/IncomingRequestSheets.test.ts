@@ -8,7 +8,8 @@ import {
 } from '@sidehop/dev/gallery/states/incomingRequest';
 import { openTab, press } from '@sidehop/dev/gallery/steps';
 import { advanceTime, performSteps, renderApp, updateState } from '@sidehop/test/ui/renderApp';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 const TRANSFER_ID = createIncomingTransfer().id;
 const PIN_LABEL = 'PIN 4 8 2 9 0 7';
@@ -100,6 +101,19 @@ describe('Incoming Request', () => {
       expect(screen.queryAllByText('Not enough storage')).toHaveLength(count);
     },
   );
+
+  test('the storage warning ends when the user returns from freeing up space', async () => {
+    const { engine } = await renderApp(STATES['request-low-storage']);
+    const downloadDirectory = { status: 'available', label: 'Sidehop', freeBytes: 100e9 };
+    engine.refreshDownloadDirectory.mockImplementation(async () =>
+      engine.setState({ downloadDirectory }),
+    );
+    const [, reportAppState] = AppState.addEventListener.mock.lastCall;
+
+    await act(async () => reportAppState('active'));
+
+    expect(screen.queryByText('Not enough storage')).toBeNull();
+  });
 
   test.each([
     ['Itinerary.pdf', false],

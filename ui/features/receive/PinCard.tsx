@@ -12,7 +12,7 @@ const GROUP_LENGTH = PIN_LENGTH / 2;
 function PinDigits({ pin }: { pin: string }) {
   return (
     <View accessible role="group" aria-label={text.receive.pin.digitsLabel([...pin].join(' '))}>
-      <AppText variant="display" isCentered isTabular numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="display" isCentered isTabular>
         {`${pin.slice(0, GROUP_LENGTH)} ${pin.slice(GROUP_LENGTH)}`}
       </AppText>
     </View>

@@ -44,6 +44,17 @@ test('the switch turns receive mode off', async () => {
 });
 
 test.each([
+  ['Stop receiving', 1],
+  ['Keep receiving', 0],
+])('during a transfer, the switch asks first, and "%s" stops %d times', async (answer, count) => {
+  const { engine } = await renderApp(RECEIVE_STATES['receive-stop-confirmation']);
+
+  await performSteps(press('button', answer));
+
+  expect(engine.stopReceiving).toHaveBeenCalledTimes(count);
+});
+
+test.each([
   ['undetermined', [['notifications']]],
   ['granted', []],
 ])('receiving starts without waiting when notifications are %s', async (status, expectedCalls) => {

@@ -30,7 +30,6 @@ export function PreferencesCard({ profile }: { profile: DeviceProfile }) {
           leading={<DeviceArtwork platform={profile.platform} size={48} />}
           title={profile.name}
           subtitle={text.settings.deviceName.title}
-          label={`${text.settings.deviceName.title}, ${profile.name}`}
           hasChevron
           onPress={() => setSheetName('deviceName')}
         />

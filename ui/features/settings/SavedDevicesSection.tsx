@@ -37,7 +37,7 @@ export function SavedDevicesSection() {
               title={name}
               subtitle={subtitle}
               badge={device.trusted && <TrustedBadge />}
-              label={`${name}, ${trustLabel}, ${subtitle}`}
+              label={`${name}, ${subtitle}, ${trustLabel}`}
               hasChevron
               onPress={() => setSelectedFingerprint(device.fingerprint)}
             />

@@ -18,7 +18,7 @@ describe('the device name', () => {
 
     await performSteps(typeText('Name', input), SAVE);
 
-    expect(screen.getByRole('button', { name: `Device name, ${expectedName}` })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: `${expectedName}, Device name` })).toBeOnTheScreen();
   });
 
   test.each([
