@@ -30,6 +30,7 @@ describe('sanitizeName', () => {
     ['macos', 'Cafe\u0301.txt', 'Caf\u00e9.txt'],
     ['macos', 'Lesson 1: <intro>?.txt', 'Lesson 1: <intro>?.txt'],
     ['ios', 'photo\u202egpj.exe', 'photo_gpj.exe'],
+    ['ios', '\ufeff..', '_..'],
     ['ios', 'half\ud83d.txt', 'half_.txt'],
     ['android', 'año 🙂.png', 'año 🙂.png'],
     ['android', 'Lesson 1: <intro>?.txt', 'Lesson 1_ _intro__.txt'],

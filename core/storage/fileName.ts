@@ -6,6 +6,8 @@ import { countUtf8Bytes } from '../support/bytes';
 /** A short last part, or `.tar` with its compression, as in `.tar.gz`. */
 const EXTENSION = /(\.tar)?\.[^.\s]{1,16}$/i;
 const BIDIRECTIONAL_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
+/** iOS drops a leading one on the way to native code, which would turn `\ufeff..` into `..`. */
+const BYTE_ORDER_MARKS = /\ufeff/g;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 const FAT_FORBIDDEN_CHARACTERS = /[<>:"\\|?*]/g;
 const TRAILING_DOTS_AND_SPACES = /[. ]+$/;
@@ -53,6 +55,7 @@ export function sanitizeName(segment: string, platform: DevicePlatform): string 
   const name = segment
     .replace(SURROGATES, (match) => (match.length === 2 ? match : '_'))
     .replace(BIDIRECTIONAL_OVERRIDES, '_')
+    .replace(BYTE_ORDER_MARKS, '_')
     .normalize('NFC');
   if (platform === 'ios' || platform === 'macos') return shortenName(name);
 
