@@ -1,5 +1,6 @@
 // The entry point of `npm run dev`.
 
+import { waitForStartup } from '../device/waitForStartup';
 import { getDevicePagePath } from './api';
 import type { PreviewDevice } from './server/device';
 import { createComputerConfig, createPhoneConfigs } from './server/deviceConfigs';
@@ -39,7 +40,7 @@ async function runPreview(): Promise<void> {
   const preview = await startPreview({ ...options, deviceConfigs });
   closeOnSignal(preview);
   // A device that cannot start or listen says why on its own screen.
-  await Promise.allSettled(preview.devices.map(({ engine }) => engine.refreshDownloadDirectory()));
+  await Promise.allSettled(preview.devices.map(({ engine }) => waitForStartup(engine)));
   if (shouldSetUp) await Promise.allSettled(preview.devices.map(setUpDevice));
   console.log(formatStartupMessage(preview));
 }

@@ -5,7 +5,6 @@ import { SidehopApp } from '@sidehop/ui';
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
-import { consoleCrashReporter } from '../../device/consoleCrashReporter';
 import { DEVICE_LIST_PATH, getDeviceApiPath, getDevicePagePath, type DeviceSummary } from '../api';
 import { fetchJson } from './fetchJson';
 import { Overview } from './Overview';
@@ -19,7 +18,7 @@ function createDeviceApp(device: DeviceSummary): ReactElement {
     <SidehopApp
       engine={engine}
       platformServices={createBrowserServices(device)}
-      crashReporter={consoleCrashReporter}
+      crashReporter={{ reportError: console.error }}
     />
   );
 }
