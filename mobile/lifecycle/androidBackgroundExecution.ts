@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native';
-import { Condition, type Clock, type EngineState, type LocalEngine } from '@sidehop/core';
+import type { Clock, EngineState, LocalEngine } from '@sidehop/core';
 import { notificationText } from '@sidehop/ui';
 import { Platform, type AppStateStatus } from 'react-native';
 
@@ -16,7 +16,6 @@ export class AndroidBackgroundExecution implements BackgroundExecution {
   /** Android 15 kills an app whose `dataSync` service outlasts six hours in the background. */
   readonly timeLimitMs = (6 * 60 - 10) * 60_000;
 
-  private readonly serviceCondition = new Condition();
   /** `null` while the service is stopped. */
   private lastPost: { content: OngoingContent; time: number } | null = null;
 
@@ -25,7 +24,7 @@ export class AndroidBackgroundExecution implements BackgroundExecution {
     private readonly clock: Clock,
   ) {
     // React Native runs JavaScript timers in the background only while this task is pending.
-    notifee.registerForegroundService(() => this.serviceCondition.waitUntil(() => !this.lastPost));
+    notifee.registerForegroundService(() => new Promise(() => {}));
     subscribeToStopAction((transferId) => this.handleStopAction(transferId));
   }
 
@@ -74,7 +73,8 @@ export class AndroidBackgroundExecution implements BackgroundExecution {
 
   private async stopService(): Promise<void> {
     this.lastPost = null;
-    this.serviceCondition.notifyAll();
     await Promise.all([notifee.stopForegroundService(), sidehopNative.releaseWakeLocks()]);
+    // Resolving the service's task would not end it on React Native 0.81's new architecture.
+    await sidehopNative.finishHeadlessTasks();
   }
 }

@@ -161,6 +161,15 @@ function describeAndroid() {
     expect(phoneSystem.hasWakeLocks).toBe(false);
   });
 
+  it("ends the service's headless task, so that timers stop in the background", async () => {
+    await setEngineState(RECEIVER_ON);
+    phoneSystem.hasHeadlessTask = true;
+
+    await setEngineState(RECEIVER_OFF);
+
+    expect(phoneSystem.hasHeadlessTask).toBe(false);
+  });
+
   it('waits for the foreground before it starts the service', async () => {
     await setAppState('background');
     await setEngineState(RECEIVER_ON);
