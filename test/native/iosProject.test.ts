@@ -26,7 +26,11 @@ describe('the iOS project', () => {
   it('explains only the permissions that a transfer needs', () => {
     const keys = Object.keys(project.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-    expect(keys).toEqual(['NSLocalNetworkUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(keys).toEqual([
+      'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
   it('declares the Bonjour service that the permission probe browses for', async () => {
