@@ -11,6 +11,8 @@ async function generateProject(buildFlags = {}) {
     infoPlist: await readPlist('Info.plist'),
     entitlements: await readPlist('Sidehop.entitlements'),
     privacyManifest: await readPlist('PrivacyInfo.xcprivacy'),
+    appDelegate: await readText(directory, 'ios/Sidehop/AppDelegate.swift'),
+    podfile: await readText(directory, 'ios/Podfile'),
     podfileProperties: await readJson(directory, 'ios/Podfile.properties.json'),
     xcodeProject: await readText(directory, 'ios/Sidehop.xcodeproj/project.pbxproj'),
   };
@@ -63,6 +65,25 @@ describe('the iOS project', () => {
 
   it('requires iOS 16.4', () => {
     expect(project.podfileProperties['ios.deploymentTarget']).toBe('16.4');
+  });
+
+  it("raises every pod's deployment target, because Xcode 27 rejects one below 15", () => {
+    expect(project.podfile).toContain("build_settings['IPHONEOS_DEPLOYMENT_TARGET'] = '16.4'");
+  });
+
+  it('declares the scene delegate that the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = project.infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ]);
+  });
+
+  it('starts React Native only from the scene delegate', () => {
+    const [appDelegate, sceneDelegate] = project.appDelegate.split('class SceneDelegate');
+
+    expect(appDelegate).not.toContain('startReactNative');
+    expect(sceneDelegate).toContain('startReactNative');
   });
 
   it('has multicast as its only entitlement', () => {
