@@ -1,4 +1,5 @@
 import {
+  type DirectoryPickerResponseLongTerm,
   errorCodes,
   pick,
   pickDirectory,
@@ -33,11 +34,19 @@ export async function pickDirectories(): Promise<PickedSource[]> {
 export async function pickDownloadDirectory(): Promise<string | null> {
   const directory = await ignoreCancellation(pickDirectory({ requestLongTermAccess: true }));
   if (!directory) return null;
-  if (Platform.OS === 'ios') await releaseSecureAccess([directory.uri]);
+  if (Platform.OS === 'ios') return saveBookmark(directory);
   if (directory.bookmarkStatus !== 'success') {
     throw new SidehopError('download_directory_unavailable', 'The provider gave no lasting access');
   }
-  return Platform.OS === 'ios' ? sidehopNative.saveBookmark(directory.bookmark) : directory.uri;
+  return directory.uri;
+}
+
+function saveBookmark(directory: DirectoryPickerResponseLongTerm): Promise<string> {
+  const bookmark = directory.bookmarkStatus === 'success' ? directory.bookmark : null;
+  return mapNativeError(
+    'download_directory_unavailable',
+    sidehopNative.saveBookmark(directory.uri, bookmark),
+  ).finally(() => releaseSecureAccess([directory.uri]));
 }
 
 export async function pickAndroidDocuments(mimeTypes: string[]): Promise<PickedSource[]> {

@@ -149,3 +149,15 @@ if (Platform.OS === 'android') {
     },
   );
 }
+
+if (Platform.OS === 'ios') {
+  it("opens a chosen directory inside the app's own Documents directory", async () => {
+    const path = join(defaultRoot.getPath(), 'Scans');
+    fs.mkdirSync(path, { recursive: true });
+    choosePaths(path);
+
+    const { label } = await storage.openRoot(await pickDownloadDirectory());
+
+    expect(label).toBe('Scans');
+  });
+}

@@ -121,3 +121,29 @@ if (Platform.OS === 'android') {
     expect(fs.statSync(join(computer.downloadPath, 'cloud.bin')).size).toBe(3 * MIB + 1);
   });
 }
+
+if (Platform.OS === 'ios') {
+  it.each([
+    { name: 'Inbox', expectedPath: 'Inbox (1)/notes.txt' },
+    { name: '.Trash', expectedPath: '.Trash (1)/notes.txt' },
+    { name: '\ufeff..', expectedPath: '_../notes.txt' },
+  ])('a file in the directory $name arrives at $expectedPath', async ({ name, expectedPath }) => {
+    computer.writeFile('source/notes.txt', 'abc');
+    await computer.engine.addSources([
+      { uri: computer.pickSource('source'), name, kind: 'directory' },
+    ]);
+
+    await sendSelection(computer, phone);
+
+    expect(listFilePaths(phone.downloadPath)).toEqual([expectedPath]);
+  });
+
+  it('a file that is only in iCloud keeps its name', async () => {
+    fs.writeFileSync(join(phone.downloadPath, '.photo.jpg.icloud'), '');
+    await selectFiles(computer, { 'photo.jpg': 'abc' });
+
+    await sendSelection(computer, phone);
+
+    expect(listFilePaths(phone.downloadPath)).toEqual(['.photo.jpg.icloud', 'photo (1).jpg']);
+  });
+}

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { basename, join, resolve } from 'node:path';
+import { basename, dirname, join, resolve } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { assertAccessible, phoneDisk } from './phoneDisk';
@@ -20,18 +20,30 @@ function resolvePath(uri: string) {
   return join(resolveRoot(rootId), ...segments.map(decodeURIComponent));
 }
 
+function isNameTaken(path: string) {
+  const cloudStubPath = join(dirname(path), `.${basename(path)}.icloud`);
+  return fs.existsSync(path) || fs.existsSync(cloudStubPath);
+}
+
 /** How the module's Swift code names and addresses files. */
 export const iosFiles = {
   resolvePath,
   getPickedUri: (path: string, isDirectory: boolean) =>
     pathToFileURL(path).href + (isDirectory ? '/' : ''),
-  getChildPath: (parentUri: string, name: string) => join(resolvePath(parentUri), name),
+  // The conversion to `NSString` drops a leading byte order mark.
+  getChildPath: (parentUri: string, name: string) =>
+    join(resolvePath(parentUri), name.replace(/^\ufeff/, '')),
   getChildUri: (parentUri: string, path: string) =>
     `${parentUri.replace(/\/$/, '')}/${encodeURIComponent(basename(path))}`,
-  chooseTargetPath: (_directoryUri: string, path: string) => (fs.existsSync(path) ? null : path),
+  chooseTargetPath: (_directoryUri: string, path: string) => (isNameTaken(path) ? null : path),
   getReportedSize: (_path: string, size: number) => size,
-  saveBookmark: (bookmark: string) =>
-    String(bookmarkedPaths.push(Buffer.from(bookmark, 'base64').toString()) - 1),
+  isReservedName: (parentUri: string, name: string) =>
+    ['Inbox', '.Trash'].includes(name) && resolvePath(parentUri) === resolveRoot('documents'),
+
+  saveBookmark(uri: string, bookmark: string | null) {
+    const path = bookmark === null ? resolvePath(uri) : Buffer.from(bookmark, 'base64').toString();
+    return String(bookmarkedPaths.push(path) - 1);
+  },
 
   openRoot(downloadDir: string) {
     const rootId = downloadDir || 'documents';

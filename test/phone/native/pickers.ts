@@ -50,7 +50,8 @@ export const fakeDocumentPicker = {
   async pickDirectory(options) {
     const [path] = chosenPaths;
     const [{ uri }] = await fakeDocumentPicker.pick(options);
-    if (!options.requestLongTermAccess) return { uri };
+    // Inside the app's container a URL has no security scope, and the library then stops early.
+    if (!options.requestLongTermAccess || path.startsWith(phoneDisk.containerPath)) return { uri };
     if (Platform.OS === 'android') phoneDisk.persistedPaths.add(path);
     return { uri, bookmarkStatus: 'success', bookmark: Buffer.from(path).toString('base64') };
   },

@@ -13,6 +13,8 @@ function createSystem() {
     /** The name of the interface that Android's process is bound to. */
     boundInterfaceName: null,
     hasWakeLocks: false,
+    /** Android runs timers in the background while this is set. */
+    hasHeadlessTask: false,
     hasBackgroundTime: false,
     hasProbedLocalNetwork: false,
     isLocalNetworkAllowed: true,
@@ -38,9 +40,14 @@ const androidFunctions = {
   },
   acquireWakeLocks: () => updateSystem({ hasWakeLocks: true }),
   releaseWakeLocks: () => updateSystem({ hasWakeLocks: false }),
+  finishHeadlessTasks: () => updateSystem({ hasHeadlessTask: false }),
 };
 
 const iosFunctions = {
+  ensureDirectory: (parentUri, name) =>
+    iosFiles.isReservedName(parentUri, name)
+      ? null
+      : downloadFunctions.ensureDirectory(parentUri, name),
   saveBookmark: iosFiles.saveBookmark,
   getFileUrl: (uri) => pathToFileURL(iosFiles.resolvePath(uri)).href,
   beginBackgroundTime: () => updateSystem({ hasBackgroundTime: true }),
