@@ -14,9 +14,9 @@ import type { Offer } from '../transfer/itemList';
 
 /**
  * `JSON.parse` needs over a gigabyte for 64 MiB of `[{},{},…]`. These limits leave room for
- * several brackets and commas in every path.
+ * a few brackets, commas and colons in every path.
  */
-const MAX_COUNT_PER_ENTRY_BY_CHARACTER = { '{': 4, '[': 6, ',': 16 };
+const MAX_COUNT_PER_ENTRY_BY_CHARACTER = { '{': 4, '[': 6, ',': 16, ':': 9 };
 
 function assertValueCount(text: string): void {
   for (const [character, maxCountPerEntry] of Object.entries(MAX_COUNT_PER_ENTRY_BY_CHARACTER)) {

@@ -29,6 +29,8 @@ export interface UploaderOptions {
  * from `/status`, and continues from there on a new connection.
  */
 export class Uploader {
+  private isCancelledByPeer = false;
+
   constructor(private readonly options: UploaderOptions) {}
 
   /** Resolves with the session's error as the receiver recorded it. */
@@ -41,7 +43,7 @@ export class Uploader {
       if (doneCount === fileCount && emptyDirectoryCount === 0) return null;
 
       const response = await this.fetchStatus();
-      if (!response) return null;
+      if (!response) return this.isCancelledByPeer ? 'cancelled' : null;
       if (!('items' in response)) {
         throw new SidehopError(
           'invalid_response',
@@ -55,11 +57,11 @@ export class Uploader {
     }
   }
 
-  /** Resolves with `null` if the receiver has left after answering every upload. */
+  /** Resolves with `null` if the receiver has left after its responses told the result. */
   private async fetchStatus(): Promise<StatusResponse | null> {
     const { itemList, poller, remoteSession, scope } = this.options;
-    if (itemList.hasUnfinishedItems() || itemList.totals.fileCount === 0)
-      return poller.fetchStatus();
+    const isEveryUploadAnswered = itemList.totals.fileCount > 0 && !itemList.hasUnfinishedItems();
+    if (!isEveryUploadAnswered && !this.isCancelledByPeer) return poller.fetchStatus();
     return scope.waitFor(remoteSession.fetchStatus()).catch((error: unknown) => {
       if (isNetworkError(error)) return null;
       throw error;
@@ -74,7 +76,8 @@ export class Uploader {
     } catch (error) {
       scope.throwIfAborted();
       if (isNetworkError(error)) setReconnecting(true);
-      else if (!(error instanceof Refusal)) throw error;
+      else if (error instanceof Refusal) this.isCancelledByPeer = error.code === 'cancelled';
+      else throw error;
     }
     // Idle during the uploads, the other connection may have timed out or broken unnoticed.
     remoteSession.client.dropConnection();

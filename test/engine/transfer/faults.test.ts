@@ -197,6 +197,10 @@ describe('a cancel in the middle of a file', () => {
       title: 'turning receive mode off',
       cancelTransfer: ({ receiver }) => receiver.engine.stopReceiving(),
     },
+    {
+      title: 'quitting the receiver',
+      cancelTransfer: ({ receiver }) => receiver.engine.shutDown(),
+    },
   ])('by $title keeps the finished file and deletes the .part file', async ({ cancelTransfer }) => {
     const setup = await startDevicePair();
     const { sender, receiver, faults } = setup;

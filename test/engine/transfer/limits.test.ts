@@ -67,12 +67,15 @@ describe('size limits', () => {
     expect(network.requestLog.map(({ endpoint }) => endpoint)).not.toContain('prepare');
   });
 
-  it('refuses a body of too many JSON values without parsing it', async () => {
-    const { client } = await startReceiverWithClient();
-    expect(await client.sendRequest('POST', 'prepare', '['.repeat(2 * MIB))).toEqual(
-      createRefusal(413, 'request_too_large'),
-    );
-  });
+  it.each(['[', '{', '0,0,', '"a":'])(
+    'refuses two million of %s without parsing them',
+    async (text) => {
+      const { client } = await startReceiverWithClient();
+      expect(await client.sendRequest('POST', 'prepare', text.repeat(2_000_000))).toEqual(
+        createRefusal(413, 'request_too_large'),
+      );
+    },
+  );
 });
 
 describe('a /prepare body over 1 MiB', () => {

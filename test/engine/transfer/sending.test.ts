@@ -124,6 +124,23 @@ describe('the sender', () => {
     expect(network.uploadedByteCount).toBe(0);
   });
 
+  it('closes an upload connection that opens after a cancel', async () => {
+    const { sender, receiver, network, clock } = await startDevicePair();
+    await sendRequest(sender, receiver, { 'a.txt': 'a' });
+    const pin = await acceptRequest(receiver);
+    const { id } = await sender.waitForOutgoing('awaitingPin');
+    // A status poll queues behind the PIN, and is unanswered when the uploads want to start.
+    network.faults.stallNetwork({ durationMs: 1000 });
+    const unsubscribe = sender.engine.subscribe(({ outgoingTransfer }) => {
+      if (outgoingTransfer?.status === 'transferring') network.faults.stallConnection();
+    });
+    await clock.advanceUntilSettled(sender.engine.submitPin(pin));
+    unsubscribe();
+    await clock.advanceUntilSettled(sender.engine.cancelTransfer(id));
+    await clock.advance(15_000);
+    expect(network.links.size).toBe(0);
+  });
+
   it('refuses a second transfer and keeps its selection', async () => {
     const { sender, receiver } = await startDevicePair();
     await sendRequest(sender, receiver, { a: 'a' });

@@ -160,6 +160,7 @@ it(
       run.stateLists.forEach(expectForwardTransitions);
       expectOnlyDoneFiles(run);
       expect(run.sender.fileSource.openReaderCount).toBe(0);
+      expect(run.network.links.size).toBe(0);
     }),
 );
 
