@@ -1,5 +1,6 @@
 import type { ChildProcess } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 
 import { Namespace } from './namespace';
 import { addDropRules, type EndFault } from './packetFilter';
@@ -49,6 +50,12 @@ export class LanHost extends Namespace {
   dropPackets(): Promise<EndFault> {
     const matches = [`iifname ${this.portName}`, `oifname ${this.portName}`];
     return addDropRules(this.bridge, 'bridge', matches);
+  }
+
+  async dropPacketsFor(durationMs: number): Promise<void> {
+    const endFault = await this.dropPackets();
+    await setTimeout(durationMs);
+    await endFault();
   }
 
   /** A firewall that drops inbound connection attempts. */
