@@ -30,8 +30,6 @@ export class MemoryDisk {
   private isPaused = false;
   /** Only received bytes count against it. */
   freeBytes = DEFAULT_FREE_BYTES;
-  /** Set it before the first write. */
-  isCaseSensitive = true;
 
   constructor(clock: Clock) {
     this.clock = clock;
@@ -62,14 +60,14 @@ export class MemoryDisk {
   /** Deletes a file, a link or a whole directory, if it exists. */
   deleteEntry(path: string): void {
     const parent = this.findEntry(posix.dirname(path));
-    if (parent?.kind === 'directory') parent.children.delete(this.getKey(posix.basename(path)));
+    if (parent?.kind === 'directory') parent.children.delete(posix.basename(path));
   }
 
   /** Follows no link. */
   findEntry(path: string): DiskEntry | undefined {
     let entry: DiskEntry | undefined = this.root;
     for (const name of path.split('/').filter(Boolean)) {
-      entry = entry?.kind === 'directory' ? entry.children.get(this.getKey(name)) : undefined;
+      entry = entry?.kind === 'directory' ? entry.children.get(name) : undefined;
     }
     return entry;
   }
@@ -118,10 +116,6 @@ export class MemoryDisk {
     this.deniedPaths.add(path);
   }
 
-  allowAccess(path: string): void {
-    this.deniedPaths.delete(path);
-  }
-
   isAccessible(path: string): boolean {
     return ![...this.deniedPaths].some((deniedPath) => `${path}/`.startsWith(`${deniedPath}/`));
   }
@@ -158,11 +152,7 @@ export class MemoryDisk {
   }
 
   private setEntry<Entry extends DiskEntry>(path: string, entry: Entry): Entry {
-    this.createDirectory(posix.dirname(path)).children.set(this.getKey(entry.name), entry);
+    this.createDirectory(posix.dirname(path)).children.set(entry.name, entry);
     return entry;
-  }
-
-  private getKey(name: string): string {
-    return this.isCaseSensitive ? name : name.toLowerCase();
   }
 }

@@ -24,8 +24,6 @@ export class MemoryTransport implements Transport {
   private readonly network: MemoryNetwork;
   private readonly host: MemoryHost;
   private readonly serversByPort = new Map<number, Server>();
-  /** Ports that another program holds. */
-  readonly takenPorts = new Set<number>();
 
   constructor(network: MemoryNetwork, host: MemoryHost) {
     this.network = network;
@@ -35,7 +33,7 @@ export class MemoryTransport implements Transport {
   listen(options: ListenOptions): Promise<Listener | null> {
     return runWithErrorCode('listen_failed', () => {
       const { port, credentials } = options;
-      if (this.takenPorts.has(port) || this.serversByPort.has(port)) return null;
+      if (this.serversByPort.has(port)) return null;
       const { raw } = new X509Certificate(credentials.certPem);
       const server = { ...options, fingerprint: createHash('sha256').update(raw).digest('hex') };
       this.serversByPort.set(port, server);
