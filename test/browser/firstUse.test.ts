@@ -8,10 +8,11 @@ import { createFiles, SOURCE_MODIFIED_AT } from './support/files';
 import { it, openScreen } from './support/fixtures';
 import { completeTransfer, RECEIVER_ROW, sendRequest, sendSelection } from './support/steps';
 
-/** Resolves with the screens inside the overview's two frames. */
+/** Resolves with the screens inside the overview's two frames. Unlike the others, they animate. */
 async function openOverview(context, preview) {
   const page = await context.newPage();
   await page.setViewportSize({ width: 1440, height: 940 });
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await page.goto('/');
   return Promise.all(
     preview.devices.map(async (device) => {

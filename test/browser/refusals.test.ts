@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { PIN_LIFETIME_MS } from '@sidehop/core';
 import { expect, vi } from 'vitest';
 
 import { createWrongPin } from '../support/transferSteps';
@@ -74,6 +75,29 @@ it('disables the PIN boxes and shows a timer after five wrong PINs', async ({
   expect(await lockoutTimer.innerText()).toMatch(/0:[0-3]\d$/);
   expect(await sender.getByRole('textbox', 'PIN').isEditable()).toBe(false);
   await receiver.expectText(/^Next try in 0:[0-3]\d$/);
+});
+
+it('says on both screens that the PIN expired', async ({ sender, receiver }) => {
+  const startTimer = vi.spyOn(receiver.device.adapters.clock, 'startTimer');
+  await showPin(sender, receiver);
+  const [, expirePin] = startTimer.mock.calls.find(([delayMs]) => delayMs === PIN_LIFETIME_MS);
+
+  expirePin();
+
+  await sender.expectText('PIN expired');
+  await receiver.expectText('PIN expired');
+});
+
+it('fails a running transfer, leaving no .part file, when the sender loses Wi-Fi', async ({
+  sender,
+  receiver,
+}) => {
+  await startSlowTransfer(sender, receiver);
+
+  sender.device.loopbackHost.host.leaveNetwork();
+
+  await receiver.expectRole('heading', 'Connection lost');
+  expect(receiver.hashDownloads()).toEqual({});
 });
 
 it('stops a running transfer when the sender cancels', async ({ sender, receiver }) => {

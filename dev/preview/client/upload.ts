@@ -48,6 +48,15 @@ async function uploadSource(deviceId: string, source: BrowserSource): Promise<Pi
   return { uri, kind: source.kind, name: source.name };
 }
 
+/** The installed app reads files in place, so its screens have no state for this wait. */
+function showStatus(textContent: string): HTMLElement {
+  const status = Object.assign(document.createElement('output'), {
+    className: 'upload-status',
+    textContent,
+  });
+  return document.body.appendChild(status);
+}
+
 /** Copies `sources` to the preview server, where the device's engine can read them. */
 export async function uploadSources(
   deviceId: string,
@@ -57,7 +66,8 @@ export async function uploadSources(
   const pickedSources: PickedSource[] = [];
   for (const source of sources) {
     onProgress?.(pickedSources.length);
-    pickedSources.push(await uploadSource(deviceId, source));
+    const status = showStatus(`Reading ${source.name}…`);
+    pickedSources.push(await uploadSource(deviceId, source).finally(() => status.remove()));
   }
   return pickedSources;
 }

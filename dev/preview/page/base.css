@@ -42,3 +42,26 @@ body,
   display: flex;
   overflow: hidden;
 }
+
+/* Appears only if the upload takes long enough to notice. */
+.upload-status {
+  position: fixed;
+  inset: auto 16px 96px;
+  width: fit-content;
+  margin: auto;
+  padding: 10px 18px;
+  border-radius: 20px;
+  color: #fff;
+  background: #3a3a3c;
+  font:
+    14px/20px '-apple-system',
+    sans-serif;
+  overflow-wrap: anywhere;
+  animation: stay-hidden 0.3s step-end;
+}
+
+@keyframes stay-hidden {
+  from {
+    visibility: hidden;
+  }
+}

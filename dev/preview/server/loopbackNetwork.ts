@@ -4,6 +4,7 @@ import {
   SidehopError,
   systemClock,
   type Address,
+  type Connection,
   type EngineAdapters,
   type Listener,
   type ListenOptions,
@@ -43,13 +44,35 @@ export class LoopbackNetwork {
       listen: (options) => this.listenForAllHosts(ip, options),
       connect: (address) => {
         const port = this.loopbackPortsByRoute.get(getRouteKey(ip, address));
-        const isOnline = host.hasIp(ip) && this.memoryNetwork.findHost(address.ip);
-        if (!port || !isOnline) return host.transport.connect(address);
-        return this.nodeTransport.connect({ ip: LOOPBACK_IP, port });
+        const ips = [ip, address.ip];
+        if (!port || !this.areOnline(ips)) return host.transport.connect(address);
+        return this.stallWhileOffline(this.nodeTransport.connect({ ip: LOOPBACK_IP, port }), ips);
       },
     };
     const { multicastSocket, networkMonitor } = host;
     return { host, adapters: { transport, multicastSocket, networkMonitor } };
+  }
+
+  private areOnline(ips: string[]): boolean {
+    return ips.every((ip) => this.memoryNetwork.findHost(ip));
+  }
+
+  /** Holds each write back while the host of one of `ips` is off the network. */
+  private stallWhileOffline<Stream extends Connection>(connection: Stream, ips: string[]): Stream {
+    const { routeCondition } = this.memoryNetwork;
+    let isClosed = false;
+    return {
+      ...connection,
+      write: async (chunks) => {
+        await routeCondition.waitUntil(() => isClosed || this.areOnline(ips));
+        await connection.write(chunks);
+      },
+      close: () => {
+        isClosed = true;
+        connection.close();
+        routeCondition.notifyAll();
+      },
+    };
   }
 
   /** Each client gets a port of its own, which tells the server that client's private address. */
@@ -63,7 +86,11 @@ export class LoopbackNetwork {
       this.memoryNetwork.hosts.map(({ ip: clientIp }) =>
         this.listenOnRoute(getRouteKey(clientIp, serverAddress), {
           ...options,
-          onConnection: (connection) => options.onConnection(connection, clientIp),
+          onConnection: (connection) =>
+            options.onConnection(
+              this.stallWhileOffline(connection, [clientIp, serverIp]),
+              clientIp,
+            ),
         }),
       ),
     );

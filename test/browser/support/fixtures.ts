@@ -1,3 +1,5 @@
+/* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from its parameter. */
+
 import { getDevicePagePath } from '@sidehop/dev/preview/api';
 import { launchChromium } from '@sidehop/dev/preview/chromium';
 import type { PreviewDevice } from '@sidehop/dev/preview/server/device';
