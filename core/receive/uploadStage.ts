@@ -84,6 +84,7 @@ export class UploadStage {
     if (this.cleanUp) return this.cleanUp;
     this.endErrorCode = errorCode;
     this.idleTimer.stop();
+    this.connections.clear();
     if (errorCode === 'cancelled') this.files.cancelQueuedFiles();
     this.cleanUp = this.directoriesCreated
       .then(() => this.files.close())

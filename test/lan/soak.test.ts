@@ -17,8 +17,8 @@ import { obtainPin, waitForTransferEnd, waitUntil } from './support/transferStep
 const SEED = Number(process.env.SOAK_SEED ?? 48620);
 const TRANSFER_COUNT = Number(process.env.SOAK_COUNT ?? 30);
 const TIMEOUT_MS = 120_000 + TRANSFER_COUNT * 10_000;
-/** Compiled code, the history, and the ended sessions that still answer. */
-const MAX_MEMORY_GROWTH_BYTES = 16 * MIB;
+/** Compiled code, and for each transfer its history records and the session that still answers. */
+const MAX_MEMORY_GROWTH_BYTES = 6 * MIB + TRANSFER_COUNT * 32 * 1024;
 
 const planArbitrary = fc.record({
   sizes: fc.array(
