@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 export const PAGE_MARGIN = 16;
 export const CARD_RADIUS = 26;
@@ -12,8 +12,10 @@ export const ONE_COLUMN_MAX_WIDTH = 600;
 export const TWO_COLUMN_MAX_WIDTH = 932;
 export const COLUMN_GAP = 56;
 
-export const RAISED_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.12)';
-export const FLOATING_SHADOW = '0 8px 24px rgba(0, 0, 0, 0.14)';
+// Windows draws a rectangular shadow even behind a rounded view.
+const hasShadows = Platform.OS !== 'windows';
+export const RAISED_SHADOW = hasShadows ? '0 4px 12px rgba(0, 0, 0, 0.12)' : undefined;
+export const FLOATING_SHADOW = hasShadows ? '0 8px 24px rgba(0, 0, 0, 0.14)' : undefined;
 
 const MIN_WIDE_WIDTH = 840;
 const MIN_REGULAR_WIDTH = 340;
