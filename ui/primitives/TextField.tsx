@@ -16,6 +16,9 @@ import { useAnnouncement } from './useAnnouncement';
 
 const BORDER_WIDTH = 1.5;
 
+/** macOS draws a square ring around a focused input. React Native's typings lack this prop. */
+export const NO_FOCUS_RING_PROPS = { enableFocusRing: false };
+
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   value: string;
@@ -88,6 +91,7 @@ export function TextField({
             { color: colors.text },
             inputProps.multiline && { height: isShort ? 96 : 168, verticalAlign: 'top' },
           ]}
+          {...NO_FOCUS_RING_PROPS}
           {...inputProps}
         />
       </View>

@@ -10,6 +10,7 @@ import Animated, {
 
 import { AppText } from '../../../primitives';
 import { useIsInert } from '../../../primitives/InertView';
+import { NO_FOCUS_RING_PROPS } from '../../../primitives/TextField';
 import { text } from '../../../text';
 import { useColors } from '../../../theme';
 
@@ -82,6 +83,7 @@ export function PinInput({ pin, onChangeText, isDisabled, rejectionCount }: PinI
         autoFocus={canType}
         caretHidden
         style={styles.input}
+        {...NO_FOCUS_RING_PROPS}
       />
     </Animated.View>
   );
