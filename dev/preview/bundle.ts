@@ -7,6 +7,8 @@ import { build, type BuildOptions, type OnLoadResult, type Plugin } from 'esbuil
 /** The content of each file of a page, by URL path. */
 export type BrowserBundle = Map<string, Uint8Array>;
 
+export type BundleMode = 'development' | 'production';
+
 export const PAGE_PATH = '/index.html';
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
@@ -46,18 +48,25 @@ const REACT_NATIVE_WEB_OPTIONS: BuildOptions = {
   alias: { 'react-native': 'react-native-web' },
   resolveExtensions: ['.web.js', '.tsx', '.ts', '.js', '.json'],
   mainFields: ['browser', 'module', 'main'],
-  define: { __DEV__: 'true', global: 'globalThis' },
   banner: { js: 'var process = { env: {} };' },
 };
 
 /** Builds, in memory, a page that runs `entryPoint`, which renders into `#root`. */
-export async function buildBrowserBundle(entryPoint: string): Promise<BrowserBundle> {
+export async function buildBrowserBundle(
+  entryPoint: string,
+  mode: BundleMode = 'development',
+): Promise<BrowserBundle> {
   const { outputFiles } = await build({
     ...REACT_NATIVE_WEB_OPTIONS,
     entryPoints: {
       app: path.resolve(entryPoint),
       index: path.join(import.meta.dirname, 'page/index.html'),
       base: path.join(import.meta.dirname, 'page/base.css'),
+    },
+    define: {
+      __DEV__: String(mode === 'development'),
+      'process.env.NODE_ENV': JSON.stringify(mode),
+      global: 'globalThis',
     },
     absWorkingDir: REPOSITORY_ROOT,
     outdir: 'dist',

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { DEVICE_LIST_PATH } from '../api';
-import { buildBrowserBundle, type BrowserBundle } from '../bundle';
+import { buildBrowserBundle, type BrowserBundle, type BundleMode } from '../bundle';
 import { LOOPBACK_IP, startLoopbackServer, type RequestHandler } from '../loopbackServer';
 import { sendBundleFile } from '../staticServer';
 import { startDevice, stopDevice, type DeviceConfig, type PreviewDevice } from './device';
@@ -22,8 +22,8 @@ export interface Preview {
   close: () => Promise<void>;
 }
 
-export function buildPreviewBundle(): Promise<BrowserBundle> {
-  return buildBrowserBundle(path.join(import.meta.dirname, '../client/main.tsx'));
+export function buildPreviewBundle(mode?: BundleMode): Promise<BrowserBundle> {
+  return buildBrowserBundle(path.join(import.meta.dirname, '../client/main.tsx'), mode);
 }
 
 function createPageHandler(fixedBundle: BrowserBundle | undefined): RequestHandler {
