@@ -44,6 +44,7 @@ function createDesktopProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/test/desktop'],
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: '<rootDir>/test/desktop/resolver.cjs',
     moduleNameMapper: { '^react-native(|/.+)$': `${hostDirectory}$1` },
     testEnvironment: `${hostDirectory}/jest/react-native-env.js`,
     setupFiles: [
@@ -51,7 +52,11 @@ function createDesktopProject(platform) {
       '<rootDir>/test/desktop/native/setup.ts',
       '<rootDir>/test/ui/layoutMocks.ts',
     ],
-    transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
+    transform: {
+      [SCRIPT_PATTERN]: babelTransform,
+      '\\.png$': `${hostDirectory}/jest/assetFileTransformer.js`,
+      '\\.mjs$': babelTransform,
+    },
     transformIgnorePatterns: TRANSFORM_IGNORE_PATTERNS,
   };
 }

@@ -20,7 +20,7 @@ interface NativeHost extends TurboModule, NativeModule {
   /** The files and directories of the latest drag. macOS only. */
   readDraggedItems(): Promise<PickedItem[]>;
 
-  /** Resolves with `false` if no app is registered for the file's type. */
+  /** Resolves with `false` if no app can open the file. */
   openFile(path: string): Promise<boolean>;
   revealFile(path: string): Promise<void>;
   /** Resolves when the share sheet has opened. */

@@ -7,7 +7,8 @@ import { join, resolve } from 'node:path';
 import { getNodeRuntime } from './nodeRuntime';
 
 const ROOT_DIRECTORY = resolve(__dirname, '../..');
-const CACHE_DIRECTORY = join(ROOT_DIRECTORY, 'node_modules/.cache/sidehop');
+const CACHE_DIRECTORY =
+  process.env.SIDEHOP_NODE_CACHE ?? join(ROOT_DIRECTORY, 'node_modules/.cache/sidehop');
 const MIRROR_URL = process.env.NODEJS_ORG_MIRROR ?? 'https://nodejs.org/dist';
 // The system shows this name in its process list, and in keychain and firewall prompts.
 const EXECUTABLE_NAME = process.platform === 'win32' ? 'sidehop-engine.exe' : 'sidehop-engine';

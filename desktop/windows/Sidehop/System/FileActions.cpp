@@ -31,9 +31,7 @@ bool OpenWithDefaultApp(HWND owner, std::wstring const &path) {
   request.hwnd = owner;
   request.lpIDList = item.pointer;
   request.nShow = SW_SHOWNORMAL;
-  if (ShellExecuteExW(&request) || GetLastError() == ERROR_CANCELLED) return true;
-  CheckWin32(GetLastError() == ERROR_NO_ASSOCIATION, "ShellExecuteExW");
-  return false;
+  return ShellExecuteExW(&request) || GetLastError() == ERROR_CANCELLED;
 }
 
 void RevealInExplorer(std::wstring const &path) {

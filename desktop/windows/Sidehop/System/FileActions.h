@@ -6,7 +6,7 @@
 
 namespace Sidehop {
 
-// Returns false if no app is registered for the file's type.
+// Returns false if no app can open the file.
 bool OpenWithDefaultApp(HWND owner, std::wstring const &path);
 void RevealInExplorer(std::wstring const &path);
 
