@@ -130,7 +130,7 @@ export interface TransferCommands {
 }
 
 export interface HistoryCommands {
-  /** Newest first. */
+  /** Newest first. While the history loads, `totalCount` may omit matches beyond `range`. */
   queryReceivedFiles(query: HistoryQuery, range: PageRange): Promise<Page<ReceivedFile>>;
   /** Resolves with those of `fileIds` whose file was moved or deleted outside the app. */
   findMissingFiles(fileIds: string[]): Promise<string[]>;

@@ -9,7 +9,7 @@ import { slicePage } from '../support/page';
 import { runConcurrently } from '../support/runConcurrently';
 import { HistoryStore } from './historyStore';
 import { searchFiles } from './search';
-import type { HistoryQuery, ReceivedFile } from './types';
+import type { ReceivedFile } from './types';
 
 const FILE_CALL_CONCURRENCY = 8;
 
@@ -38,7 +38,7 @@ async function deleteFiles(storage: DownloadStorage, files: ReceivedFile[]) {
 export function createHistory({ adapters, store }: EngineContext, recordStore: RecordStore) {
   const { clock, downloadStorage } = adapters;
   // A scrolling list reads many ranges of one query.
-  let cachedResult: (HistoryQuery & { files: ReceivedFile[] }) | null = null;
+  let cachedResult: { key: string; files: ReceivedFile[] } | null = null;
   const historyStore = new HistoryStore(recordStore, clock, () => {
     cachedResult = null;
     store.scheduleUpdate('historyRevision', () => store.getState().historyRevision + 1);
@@ -46,13 +46,13 @@ export function createHistory({ adapters, store }: EngineContext, recordStore: R
 
   const commands: HistoryCommands = {
     async queryReceivedFiles(query, range) {
-      const pages = await historyStore.loadPages();
-      if (
-        cachedResult?.searchText !== query.searchText ||
-        cachedResult.category !== query.category
-      ) {
-        cachedResult = { ...query, files: searchFiles(pages, query) };
-      }
+      let matchCount = 0;
+      const pages = await historyStore.loadPages((page) => {
+        matchCount += searchFiles([page], query).length;
+        return matchCount > range.offset + range.limit;
+      });
+      const key = JSON.stringify([query.category, query.searchText, pages.length]);
+      if (cachedResult?.key !== key) cachedResult = { key, files: searchFiles(pages, query) };
       return slicePage(cachedResult.files, range, (file) => file);
     },
 

@@ -27,10 +27,10 @@ function createFile(index, changes = {}) {
 
 const listIndexes = (count) => Array.from({ length: count }, (_, index) => index);
 
-async function openHistory(keyValueStore) {
+async function openHistory(keyValueStore, onChange = vi.fn()) {
   const cryptoProvider = createCryptoProvider(nodeCrypto);
   const recordStore = new RecordStore({ keyValueStore, cryptoProvider });
-  const history = new HistoryStore(recordStore, systemClock, vi.fn());
+  const history = new HistoryStore(recordStore, systemClock, onChange);
   await history.listPages();
   return history;
 }
@@ -101,6 +101,27 @@ describe('HistoryStore', () => {
     expect(await listIds(history)).toEqual(listIndexes(129));
   });
 
+  it('finds a recent record without reading older pages', async () => {
+    const { keyValueStore } = await createHistory(6);
+    const history = await openHistory(keyValueStore);
+    const getItem = vi.spyOn(keyValueStore, 'getItem');
+
+    expect(await history.getFiles(['700'])).toEqual([createFile(700)]);
+    expect(getItem.mock.calls).toEqual([['history.2']]);
+  });
+
+  it('reports one change, when the oldest page has loaded', async () => {
+    const { keyValueStore } = await createHistory(6);
+    const onChange = vi.fn();
+    const history = await openHistory(keyValueStore, onChange);
+    await history.getFiles(['300']);
+    expect(onChange).not.toHaveBeenCalled();
+
+    await Promise.all([history.loadPages(), history.loadPages()]);
+
+    expect(onChange).toHaveBeenCalledTimes(1);
+  });
+
   it('writes the records of a failed write again when it closes', async () => {
     const { history, keyValueStore } = await createHistory();
     keyValueStore.isReadOnly = true;
@@ -157,5 +178,16 @@ describe('HistoryStore', () => {
     await reopenedHistory.appendFiles([createFile(1, { localUri: createFile(0).localUri })]);
 
     expect(await listIds(reopenedHistory)).toEqual([1]);
+  });
+
+  it('does not restore a dropped record when the newer one is removed', async () => {
+    const { history, keyValueStore } = await createHistory();
+    await history.appendFiles([createFile(0)]);
+    const reopenedHistory = await openHistory(keyValueStore);
+    await reopenedHistory.appendFiles([createFile(1, { localUri: createFile(0).localUri })]);
+
+    await reopenedHistory.removeFiles(['1']);
+
+    expect(await listIds(reopenedHistory)).toEqual([]);
   });
 });

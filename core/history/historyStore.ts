@@ -4,7 +4,7 @@ import type { Clock } from '../interfaces/clock';
 import type { RecordStore } from '../persistence/recordStore';
 import { Mutex } from '../support/async';
 import { PageWriter } from './pageWriter';
-import { createSearchKey, type SearchableFile } from './search';
+import { createSearchKey, type SearchableFile, type SearchablePage } from './search';
 import { FILE_CATEGORIES, type ReceivedFile } from './types';
 
 const PAGE_KEY_PATTERN = /^history\.(\d{1,15})$/;
@@ -66,22 +66,26 @@ export class HistoryStore {
     this.unloadedPages = new Set(this.pages);
   }
 
-  /** Resolves with every page, oldest first. After a failed read, the next call continues. */
-  loadPages(): Promise<readonly { entries: readonly SearchableFile[] }[]> {
-    return this.loadMutex.runExclusive(async () => {
-      for (const page of this.unloadedPages) {
-        const files = await this.recordStore.readRecord(page.key, pageSchema);
-        for (const file of files ?? []) this.addEntry(page, file);
-        this.unloadedPages.delete(page);
-        await this.clock.yieldToEventLoop();
-      }
-      return this.pages;
-    });
+  /**
+   * Loads from the newest page back, and resolves with the pages oldest first. While some are
+   * unloaded, it leaves out those older than the first one for which `isLastRequired` is true.
+   * After a failed read, the next call continues.
+   */
+  async loadPages(
+    isLastRequired?: (page: SearchablePage) => boolean,
+  ): Promise<readonly SearchablePage[]> {
+    for (const page of [...this.pages].reverse()) {
+      if (this.unloadedPages.has(page)) await this.loadPage(page);
+      if (this.unloadedPages.size === 0) break;
+      if (isLastRequired?.(page)) return this.pages.slice(this.pages.indexOf(page));
+    }
+    return this.pages;
   }
 
   /** Leaves out unknown `fileIds`. */
   async getFiles(fileIds: string[]): Promise<ReceivedFile[]> {
-    return (await this.findEntries(fileIds)).map((entry) => entry.file);
+    await this.loadPages(() => fileIds.every((fileId) => this.entriesById.has(fileId)));
+    return this.findEntries(fileIds).map((entry) => entry.file);
   }
 
   appendFiles(files: ReceivedFile[]): Promise<void> {
@@ -93,7 +97,9 @@ export class HistoryStore {
   }
 
   async removeFiles(fileIds: string[]): Promise<void> {
-    for (const entry of await this.findEntries(fileIds)) this.removeEntry(entry);
+    // An unloaded page may hold an older record with the same URI, which must be dropped first.
+    await this.loadPages();
+    for (const entry of this.findEntries(fileIds)) this.removeEntry(entry);
     this.onChange();
     await this.pageWriter.flush();
   }
@@ -101,11 +107,21 @@ export class HistoryStore {
   /** Stops loading, and tries once more to store the pages whose write failed. */
   async close(): Promise<void> {
     this.unloadedPages.clear();
-    await Promise.allSettled([this.loadPages(), this.pageWriter.flush()]);
+    await Promise.allSettled([this.loadMutex.runExclusive(() => this.pageWriter.flush())]);
   }
 
-  private async findEntries(fileIds: string[]): Promise<HistoryEntry[]> {
-    await this.loadPages();
+  private loadPage(page: HistoryPage): Promise<void> {
+    return this.loadMutex.runExclusive(async () => {
+      if (!this.unloadedPages.has(page)) return;
+      const files = await this.recordStore.readRecord(page.key, pageSchema);
+      for (const file of files ?? []) this.addEntry(page, file);
+      this.unloadedPages.delete(page);
+      if (this.unloadedPages.size === 0) this.onChange();
+      await this.clock.yieldToEventLoop();
+    });
+  }
+
+  private findEntries(fileIds: string[]): HistoryEntry[] {
     return fileIds.flatMap((fileId) => this.entriesById.get(fileId) ?? []);
   }
 

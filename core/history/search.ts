@@ -6,6 +6,10 @@ export interface SearchableFile {
   searchKey: string;
 }
 
+export interface SearchablePage {
+  entries: readonly SearchableFile[];
+}
+
 /** Computed once per record, so that a query only compares strings. */
 export function createSearchKey({ relativePath, senderName }: ReceivedFile): string {
   return foldText(`${relativePath} ${senderName}`);
@@ -13,7 +17,7 @@ export function createSearchKey({ relativePath, senderName }: ReceivedFile): str
 
 /** Returns the matching files, newest first. `pages` and their entries are oldest first. */
 export function searchFiles(
-  pages: readonly { entries: readonly SearchableFile[] }[],
+  pages: readonly SearchablePage[],
   { category, searchText }: HistoryQuery,
 ): ReceivedFile[] {
   const words = foldText(searchText).match(/\S+/g) ?? [];

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { startDevicePair } from '../support/testNetwork';
 import { transferFiles } from '../support/transferSteps';
@@ -10,6 +10,24 @@ async function startPairWithHistory() {
   await transferFiles(sender, receiver, { 'a.jpg': 'a', 'b.txt': 'año 🙂' });
   const [textId, imageId] = (await receiver.listReceivedFiles()).map(({ id }) => id);
   return { ...devices, textId, imageId };
+}
+
+/** The receiver has loaded `c.zip` and `d.zip`, and reads the older page after `resumeLoading`. */
+async function startPairWithLoadingHistory() {
+  const { sender, receiver } = await startPairWithHistory();
+  await receiver.restart();
+  await receiver.engine.startReceiving();
+  await transferFiles(sender, receiver, { 'c.zip': 'c', 'd.zip': 'd' });
+  let resumeLoading;
+  const resumption = new Promise((resolve) => (resumeLoading = resolve));
+  vi.spyOn(receiver.keyValueStore, 'getItem').mockImplementation(async (key) => {
+    if (key === 'history.0') await resumption;
+    return receiver.keyValueStore.items.get(key) ?? null;
+  });
+  await receiver.restart();
+  const queryFirstRow = (category) =>
+    receiver.engine.queryReceivedFiles({ category, searchText: '' }, { offset: 0, limit: 1 });
+  return { queryFirstRow, resumeLoading };
 }
 
 async function listNames(device, query) {
@@ -113,5 +131,25 @@ describe('the history', () => {
       'code',
       'file_missing',
     );
+  });
+});
+
+describe('a history that is still loading', () => {
+  it('returns the newest file before the older pages', async () => {
+    const { queryFirstRow, resumeLoading } = await startPairWithLoadingHistory();
+
+    const page = await queryFirstRow(null);
+    resumeLoading();
+
+    expect(page.rows).toMatchObject([{ name: 'd.zip' }]);
+  });
+
+  it('waits for a match in an older page', async () => {
+    const { queryFirstRow, resumeLoading } = await startPairWithLoadingHistory();
+
+    const pendingPage = queryFirstRow('image');
+    resumeLoading();
+
+    expect((await pendingPage).rows).toMatchObject([{ name: 'a.jpg' }]);
   });
 });
