@@ -48,13 +48,13 @@ it('fetches only the first pages of 200,000 rows', async () => {
   expect(fetchPage.mock.calls).toEqual([[{ offset: 0, limit: 150 }]]);
 });
 
-it('scrolls past the rows that it laid out at first', async () => {
+it('reaches any row once the first page has scrolled away', async () => {
   render(createList(fetchNumberedRows));
   await advanceTime(200);
 
-  for (const index of [200, 400, 600, 800, 990, 1150]) await scrollToRow(index);
+  for (const index of [200, 150_000]) await scrollToRow(index);
 
-  expect(screen.getByText('Row 1150')).toBeOnTheScreen();
+  expect(screen.getByText('Row 150000')).toBeOnTheScreen();
 });
 
 it('keeps the newer rows when responses arrive out of order', async () => {

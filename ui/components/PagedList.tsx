@@ -15,7 +15,7 @@ import { ScrollArea } from '../primitives/page';
 import { CARD_RADIUS, PAGE_MARGIN } from '../theme';
 import { PAGE_ROW_COUNT, useRowWindow, type RowSource } from './useRowWindow';
 
-/** FlashList lays out every index that it is given, so the limit doubles as the end comes near. */
+/** FlashList lays out every index that it is given, so the rest wait until the first page scrolls away. */
 const INITIAL_ROW_LIMIT = 1000;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
@@ -46,21 +46,24 @@ export function PagedList<Row>({
 }: PagedListProps<Row>) {
   const listRef = useRef<FlashListRef<number>>(null);
   const [pageIndex, setPageIndex] = useState(0);
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const [hasLeftFirstPage, setHasLeftFirstPage] = useState(false);
   const rowWindow = useRowWindow(source, pageIndex);
   const totalCount = rowWindow?.totalCount ?? 0;
-  const rowCount = Math.min(totalCount, rowLimit);
+  const rowCount = hasLeftFirstPage ? totalCount : Math.min(totalCount, INITIAL_ROW_LIMIT);
   const indices = useMemo(() => Array.from({ length: rowCount }, (_, index) => index), [rowCount]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     setPageIndex(0);
+    setHasLeftFirstPage(false);
   }, [source.queryKey]);
 
   const trackVisibleRows = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
       const firstIndex = viewableItems[0]?.index;
-      if (typeof firstIndex === 'number') setPageIndex(Math.floor(firstIndex / PAGE_ROW_COUNT));
+      if (typeof firstIndex !== 'number') return;
+      setPageIndex(Math.floor(firstIndex / PAGE_ROW_COUNT));
+      if (firstIndex >= PAGE_ROW_COUNT) setHasLeftFirstPage(true);
     },
     [],
   );
@@ -98,8 +101,6 @@ export function PagedList<Row>({
       ListFooterComponent={<>{footer}</>}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={trackVisibleRows}
-      onEndReached={() => setRowLimit(Math.max(rowLimit, 2 * rowCount))}
-      onEndReachedThreshold={5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

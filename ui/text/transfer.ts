@@ -25,6 +25,8 @@ export const transfer = {
   remaining: 'Remaining',
   unknownTime: '–',
   files: 'Files',
+  showFinished: 'Show finished',
+  hideFinished: 'Hide finished',
   itemStatuses: { queued: 'Waiting', done: 'Done', failed: 'Failed', cancelled: 'Cancelled' },
   savedAs: (path: string) => `Saved as ${path}`,
   reconnecting: {

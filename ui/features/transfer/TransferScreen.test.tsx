@@ -75,6 +75,15 @@ describe('progress', () => {
     expect(screen.getByText(SENDING.transferRows.progress[100].name)).toBeOnTheScreen();
   });
 
+  it('lists the earlier files on request', async () => {
+    const { engine } = await renderApp(SENDING);
+    await updateOutgoingTransfer(engine, { doneCount: 100, rowRevision: 1 });
+
+    await performSteps(press('button', 'Show finished'));
+
+    expect(screen.getByText(SENDING.transferRows.progress[0].name)).toBeOnTheScreen();
+  });
+
   it('never gives an unverified sender the nickname of a saved device', async () => {
     const trust = { level: 'unverified', hasConflict: true };
     const knownDevices = [createKnownDevice(STUDIO_MACBOOK, { nickname: 'Attic' })];

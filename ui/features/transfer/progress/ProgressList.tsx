@@ -1,22 +1,25 @@
 import type { PageRange, TransferState } from '@sidehop/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { PagedList } from '../../../components';
-import { CardSegment, SectionHeader } from '../../../primitives';
+import { CardSegment, SectionHeader, TextButton } from '../../../primitives';
 import { useEngine } from '../../../state';
 import { text } from '../../../text';
 import { TransferItemRow } from '../TransferItemRow';
 
 const MIN_LISTED_COUNT = 4;
 
-/** Starts at the file that finished last, so that the active one stays in view without scrolling. */
+/**
+ * Unless the user asks for all files, starts at the one that finished last. Scrolling to the active
+ * file instead would move `header` out of view.
+ */
 export function ProgressList({ transfer, header }: { transfer: TransferState; header: ReactNode }) {
   const engine = useEngine();
+  const [isShowingAll, setIsShowingAll] = useState(false);
   const finishedCount = transfer.doneCount + transfer.failedCount + transfer.cancelledCount;
-  const startIndex = Math.max(
-    Math.min(finishedCount - 1, transfer.fileCount - MIN_LISTED_COUNT),
-    0,
-  );
+  const startIndex = isShowingAll
+    ? 0
+    : Math.max(Math.min(finishedCount - 1, transfer.fileCount - MIN_LISTED_COUNT), 0);
 
   async function fetchPage({ offset, limit }: PageRange) {
     const range = { offset: startIndex + offset, limit };
@@ -28,10 +31,21 @@ export function ProgressList({ transfer, header }: { transfer: TransferState; he
     <PagedList
       fetchPage={fetchPage}
       revision={transfer.rowRevision}
+      queryKey={String(isShowingAll)}
       header={
         <>
           {header}
-          <SectionHeader title={text.transfer.files} />
+          <SectionHeader
+            title={text.transfer.files}
+            action={
+              transfer.fileCount > MIN_LISTED_COUNT && (
+                <TextButton
+                  label={isShowingAll ? text.transfer.hideFinished : text.transfer.showFinished}
+                  onPress={() => setIsShowingAll(!isShowingAll)}
+                />
+              )
+            }
+          />
         </>
       }
       renderRow={(row, { isFirst, isLast }) => (
