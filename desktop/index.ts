@@ -15,5 +15,9 @@ const crashReporter = createSentryReporter(Sentry, { dsn: sentryDsn, release: ve
 const engine = createRemoteEngine({ getEndpoint: getSidecarEndpoint, crashReporter });
 const appProps = { engine, platformServices: createDesktopServices(version), crashReporter };
 
+function RootComponent() {
+  return createElement(DesktopApp, appProps);
+}
+
 synchronizeWindow(engine);
-AppRegistry.registerComponent(name, () => () => createElement(DesktopApp, appProps));
+AppRegistry.registerComponent(name, () => RootComponent);

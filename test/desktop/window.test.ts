@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { getClient } from '@sentry/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { version } from '../../package.json';
 import { app, registerDesktopApp, resizeWindow } from './desktopApp';
@@ -10,6 +11,10 @@ function getSheet() {
 }
 
 registerDesktopApp();
+
+it('does not start Sentry without a DSN', () => {
+  expect(getClient()).toBeUndefined();
+});
 
 describe('a sheet', () => {
   beforeEach(() => pressControl('Enter an address'));

@@ -31,6 +31,9 @@ jest.doMock('react-native/Libraries/Utilities/codegenNativeComponent', () =>
   jest.requireActual('react-native/jest/mockNativeComponent'),
 );
 
+// No test reports to the DSN of a release.
+jest.doMock('../../../desktop/app.json', () => ({ name: 'Sidehop', sentryDsn: '' }));
+
 // Loading the Sentry SDK starts an interval, which would delay Jest's exit.
 jest.doMock('@sentry/react-native', () => {
   jest.useFakeTimers();
