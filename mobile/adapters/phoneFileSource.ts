@@ -1,5 +1,5 @@
 import { releaseSecureAccess } from '@react-native-documents/picker';
-import type { FileContent, FileSource, SourceReader } from '@sidehop/core';
+import type { FileContent, FileMetadata, FileSource, SourceReader } from '@sidehop/core';
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -23,11 +23,35 @@ function mapReadError<Result>(operation: Promise<Result>): Promise<Result> {
   return mapNativeError('source_unreadable', operation);
 }
 
+/**
+ * An Android provider can report a size from an outdated database row. A file with a byte past that
+ * size counts as changed, so that it is never sent truncated.
+ */
+function correctSize(metadata: FileMetadata, endPosition: number, hasMoreBytes: boolean) {
+  const isOutdated = hasMoreBytes && metadata.size === endPosition;
+  return isOutdated ? { ...metadata, size: endPosition + 1 } : metadata;
+}
+
 async function openFile(uri: string, offset: number): Promise<SourceReader> {
   const handle = await sidehopNative.openSource(uri, offset);
+  let position = offset;
+
+  async function readBytes(maxBytes: number): Promise<Uint8Array> {
+    const bytes = await sidehopNative.readSource(handle, maxBytes);
+    position += bytes.length;
+    return bytes;
+  }
+
+  async function getMetadata(): Promise<FileMetadata> {
+    const metadata = await getEntryMetadata(await getSourceEntry(uri));
+    if (position !== metadata.size) return metadata;
+    const excessBytes = await sidehopNative.readSource(handle, 1);
+    return correctSize(metadata, position, excessBytes.length > 0);
+  }
+
   return {
-    read: (buffer) => mapReadError(sidehopNative.readSource(handle, buffer.length)),
-    getMetadata: () => mapReadError(getSourceEntry(uri).then(getEntryMetadata)),
+    read: (buffer) => mapReadError(readBytes(buffer.length)),
+    getMetadata: () => mapReadError(getMetadata()),
     close: () => mapReadError(sidehopNative.closeSource(handle)),
   };
 }
@@ -35,13 +59,18 @@ async function openFile(uri: string, offset: number): Promise<SourceReader> {
 async function readFiles(files: { uri: string; size: number }[]): Promise<(FileContent | null)[]> {
   const results = await sidehopNative.readFiles(
     files.map((file) => file.uri),
-    files.map((file) => file.size),
+    files.map((file) => file.size + 1),
   );
   return Promise.all(
-    results.map(async (result) => {
-      if (!result) return null;
-      const metadata = await getEntryMetadata(result.entry).catch(() => null);
-      return metadata && { bytes: result.bytes, metadata };
+    files.map(async ({ size }, index) => {
+      const result = results[index];
+      const metadata = result && (await getEntryMetadata(result.entry).catch(() => null));
+      if (!result || !metadata) return null;
+      const { bytes } = result;
+      return {
+        bytes: bytes.subarray(0, size),
+        metadata: correctSize(metadata, size, bytes.length > size),
+      };
     }),
   );
 }

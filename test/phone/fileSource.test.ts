@@ -78,6 +78,30 @@ if (Platform.OS === 'android') {
       expect(content.metadata.size).toBe(5);
     });
   });
+
+  describe('a file that is longer than its provider reports', () => {
+    let file;
+
+    beforeEach(async () => {
+      phoneDisk.outdatedSizeByPath.set(writeSharedFile('edited.jpg', 'abcde'), 3);
+      [file] = (await listPath('edited.jpg')).files;
+    });
+
+    it('has a changed size after a batch read', async () => {
+      const [content] = await createPhoneFileSource().readFiles([file]);
+
+      expect(content.metadata.size).toBeGreaterThan(file.size);
+    });
+
+    it('has a changed size once the reported bytes are read', async () => {
+      const reader = await createPhoneFileSource().openFile(file.uri, 0);
+
+      await reader.read(new Uint8Array(file.size));
+
+      expect((await reader.getMetadata()).size).toBeGreaterThan(file.size);
+      await reader.close();
+    });
+  });
 } else {
   it('counts links to a file, to the parent and to nothing, and follows none', async () => {
     writeSharedFile('site/index.html', 'abc');

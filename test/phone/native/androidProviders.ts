@@ -75,7 +75,9 @@ export const androidProviders = {
   },
 
   getReportedSize: (path: string, size: number) =>
-    size === 0 || phoneDisk.unsizedPaths.has(path) ? null : size,
+    size === 0 || phoneDisk.unsizedPaths.has(path)
+      ? null
+      : (phoneDisk.outdatedSizeByPath.get(path) ?? size),
 
   openRoot(downloadDir: string) {
     if (downloadDir === '') {

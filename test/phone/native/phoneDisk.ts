@@ -17,6 +17,8 @@ function createDisk() {
     persistedPaths: new Set<string>(),
     /** Android files whose provider reports no size. */
     unsizedPaths: new Set<string>(),
+    /** What an Android provider reports from a database row that is older than its file. */
+    outdatedSizeByPath: new Map<string, number>(),
     unreadablePaths: new Set<string>(),
   };
 }
