@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 import { openFile, shareFiles } from './fileActions';
 import { playHaptic } from './haptics';
 import { KeyboardPaddingView } from './KeyboardPaddingView';
+import { needsPhotoPermission } from './mediaLocation';
 import { NativeContextMenu } from './NativeContextMenu';
 import { NativeStackNavigator } from './NativeStackNavigator';
 import { createPhonePermissions } from './permissions';
@@ -24,6 +25,7 @@ export function createPhoneServices(): PlatformServices {
     pickFiles,
     pickDirectories,
     pickPhotos,
+    needsPhotoPermission,
     pickDownloadDirectory,
     openFile,
     shareFiles,

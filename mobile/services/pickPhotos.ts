@@ -12,7 +12,7 @@ import { Platform } from 'react-native';
 
 import { mapNativeError } from '../adapters/nativeErrors';
 import { deletePhotoCopiesExcept, listPhotoCopyNames } from '../adapters/photoCopies';
-import { pickAndroidDocuments } from './pickers';
+import { openDocuments } from './pickers';
 
 type ProgressListener = (progress: PhotoProgress) => void;
 
@@ -27,11 +27,17 @@ const ORIGINAL_BYTES_OPTIONS: ImagePickerOptions = {
   videoExportPreset: VideoExportPreset.Passthrough,
 };
 
-export async function pickPhotos(onProgress: ProgressListener): Promise<PickedPhotos> {
-  if (Platform.OS === 'ios') return pickFromPhotoLibrary(onProgress);
-  // Android's photo picker replaces names with numbers and stops at 100 items. Its document
-  // picker lists the same albums, and the files are read in place.
-  return { sources: await pickAndroidDocuments(['image/*', 'video/*']), failedCount: 0 };
+export function pickPhotos(onProgress: ProgressListener): Promise<PickedPhotos> {
+  return Platform.OS === 'ios' ? pickFromPhotoLibrary(onProgress) : pickMediaDocuments(onProgress);
+}
+
+/**
+ * Android's photo picker replaces names with numbers and stops at 100 items. Its document picker
+ * lists the same albums. expo-document-picker would query each item on the main thread.
+ */
+async function pickMediaDocuments(onProgress: ProgressListener): Promise<PickedPhotos> {
+  onProgress({ preparedCount: 0, totalCount: null });
+  return { sources: await openDocuments(['image/*', 'video/*']), failedCount: 0 };
 }
 
 async function pickFromPhotoLibrary(onProgress: ProgressListener): Promise<PickedPhotos> {

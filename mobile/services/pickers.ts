@@ -5,7 +5,7 @@ import {
   pickDirectory,
   releaseSecureAccess,
 } from '@react-native-documents/picker';
-import { getFileCategory, type PickedSource, SidehopError } from '@sidehop/core';
+import { type PickedSource, SidehopError } from '@sidehop/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
@@ -13,20 +13,26 @@ import { Platform } from 'react-native';
 import { hasNativeCode, mapNativeError } from '../adapters/nativeErrors';
 import { getEntryName, getSourceEntry } from '../adapters/sourceListing';
 import { sidehopNative } from '../modules/sidehop-native';
-import { requestMediaLocation } from './mediaLocation';
+
+/** A second tap while the picker opens counts as a cancellation too. The last code is Expo's. */
+const CANCELLATION_CODES = [
+  errorCodes.OPERATION_CANCELED,
+  errorCodes.IN_PROGRESS,
+  'ERR_PICKING_IN_PROGRESS',
+];
 
 export async function pickFiles(): Promise<PickedSource[]> {
-  if (Platform.OS === 'ios') return pickIosDocuments();
-  const sources = await pickAndroidDocuments(['*/*']);
-  if (sources.some(isPhotoOrVideo)) await requestMediaLocation();
-  return sources;
+  // On iOS, expo-document-picker would copy each file.
+  if (Platform.OS === 'ios') return openDocuments();
+  const picking = getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
+  const result = await mapNativeError('source_unreadable', ignoreCancellation(picking));
+  return (result?.assets ?? []).map(({ uri, name }) => ({ uri, kind: 'file', name }));
 }
 
 /** Both systems pick one directory at a time. */
 export async function pickDirectories(): Promise<PickedSource[]> {
   const directory = await ignoreCancellation(pickDirectory({ requestLongTermAccess: false }));
   if (!directory) return [];
-  if (Platform.OS === 'android') await requestMediaLocation();
   const entry = await mapNativeError('source_unreadable', getSourceEntry(directory.uri));
   return [{ uri: directory.uri, kind: 'directory', name: getEntryName(entry) }];
 }
@@ -49,17 +55,11 @@ function saveBookmark(directory: DirectoryPickerResponseLongTerm): Promise<strin
   ).finally(() => releaseSecureAccess([directory.uri]));
 }
 
-export async function pickAndroidDocuments(mimeTypes: string[]): Promise<PickedSource[]> {
-  const { assets } = await mapNativeError(
-    'source_unreadable',
-    getDocumentAsync({ type: mimeTypes, multiple: true, copyToCacheDirectory: false }),
+/** Each file is read in place. On iOS it stays accessible until it is released. */
+export async function openDocuments(type?: string[]): Promise<PickedSource[]> {
+  const documents = await ignoreCancellation(
+    pick({ mode: 'open', type, allowMultiSelection: true }),
   );
-  return (assets ?? []).map(({ uri, name }) => ({ uri, kind: 'file', name }));
-}
-
-/** expo-document-picker would copy each file. `open` reads it in place until it is released. */
-async function pickIosDocuments(): Promise<PickedSource[]> {
-  const documents = await ignoreCancellation(pick({ mode: 'open', allowMultiSelection: true }));
   return (documents ?? []).map(({ uri, name }) => ({
     uri,
     kind: 'file',
@@ -67,17 +67,11 @@ async function pickIosDocuments(): Promise<PickedSource[]> {
   }));
 }
 
-function isPhotoOrVideo(source: PickedSource): boolean {
-  return ['image', 'video'].includes(getFileCategory(source.name));
-}
-
-/** A second tap while the picker opens counts as a cancellation too. */
 async function ignoreCancellation<Result>(picking: Promise<Result>): Promise<Result | null> {
   try {
     return await picking;
   } catch (error) {
-    if (hasNativeCode(error, errorCodes.OPERATION_CANCELED)) return null;
-    if (hasNativeCode(error, errorCodes.IN_PROGRESS)) return null;
+    if (CANCELLATION_CODES.some((code) => hasNativeCode(error, code))) return null;
     throw error;
   }
 }

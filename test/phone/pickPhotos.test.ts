@@ -38,6 +38,14 @@ it.each(['IMG_0001.heic', 'IMG_0002.mov'])('keeps the name and the bytes of %s',
   expect([source.name, convertToText(content.bytes)]).toEqual([name, name]);
 });
 
+it('reports progress before the items are ready', async () => {
+  const onProgress = jest.fn();
+
+  await pickNamedPhotos(['a.jpg'], onProgress);
+
+  expect(onProgress.mock.calls[0]).toMatchObject([{ preparedCount: 0 }]);
+});
+
 it('resolves with nothing when the picker is cancelled', async () => {
   expect(await pickNamedPhotos([])).toEqual({ sources: [], failedCount: 0 });
 });

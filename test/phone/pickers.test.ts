@@ -2,7 +2,7 @@ import './native/fileFakes';
 
 import fs from 'node:fs';
 
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { createPhoneFileSource } from '../../mobile/adapters/phoneFileSource';
 import { pickDirectories, pickDownloadDirectory, pickFiles } from '../../mobile/services/pickers';
@@ -15,12 +15,7 @@ import {
 } from './native/phoneDisk';
 import { choosePaths } from './native/pickers';
 
-const requestPermission = jest.spyOn(PermissionsAndroid, 'request');
-
-beforeEach(() => {
-  resetPhoneDisk();
-  requestPermission.mockClear().mockResolvedValue('granted');
-});
+beforeEach(resetPhoneDisk);
 
 it('returns each picked file under its name', async () => {
   choosePaths(writeSharedFile('Track #3.mp3', 'a'), writeSharedFile('100%.txt', 'b'));
@@ -57,18 +52,16 @@ it.each([
   expect(await pick()).toEqual(expected);
 });
 
-if (Platform.OS === 'android') {
-  it.each([
-    { name: 'photo.jpg', expectedCalls: [['android.permission.ACCESS_MEDIA_LOCATION']] },
-    { name: 'notes.txt', expectedCalls: [] },
-  ])('asks for unredacted media only when needed: $name', async ({ name, expectedCalls }) => {
-    choosePaths(writeSharedFile(name, 'abc'));
+it('resolves a second tap, while the picker opens, with nothing', async () => {
+  choosePaths(writeSharedFile('notes.txt', 'abc'));
 
-    await pickFiles();
+  expect(await Promise.all([pickFiles(), pickFiles()])).toMatchObject([
+    [{ name: 'notes.txt' }],
+    [],
+  ]);
+});
 
-    expect(requestPermission.mock.calls).toEqual(expectedCalls);
-  });
-} else {
+if (Platform.OS === 'ios') {
   it("ends the picker's scoped access to a download directory", async () => {
     choosePaths(createSharedDirectory('My files'));
 

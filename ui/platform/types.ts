@@ -98,6 +98,8 @@ export interface PlatformServices {
   pickFiles: () => Promise<PickedSource[]>;
   pickDirectories: () => Promise<PickedSource[]>;
   pickPhotos: (onProgress: (progress: PhotoProgress) => void) => Promise<PickedPhotos>;
+  /** Whether the system would alter a file in `sources` for lack of the `photos` permission. */
+  needsPhotoPermission?: (sources: PickedSource[]) => Promise<boolean>;
   /** Resolves with a value for `Engine.setDownloadDir` that survives a restart. */
   pickDownloadDirectory: () => Promise<string | null>;
 

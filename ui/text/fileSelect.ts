@@ -20,7 +20,8 @@ export const fileSelect = {
   preparingPhotos: 'Preparing photos',
   photosDenied: {
     title: 'Allow access to your photos',
-    message: 'Sidehop needs it only to send the photos that you choose exactly as they are.',
+    message:
+      'Sidehop needs it only to send photos and videos exactly as they are. Allow it, then choose them again.',
   },
   photosNeedStorage:
     'Photos are copied while they’re being sent. Choose fewer at a time, or free up space on this device.',

@@ -11,10 +11,19 @@ import { phoneDisk } from './phoneDisk';
 import { grantAccess } from './platformFiles';
 
 let chosenPaths: string[] = [];
+let isPickerOpen = false;
 
 /** Sets what the user chooses in the next picker. A picker with nothing chosen is cancelled. */
 export function choosePaths(...paths: string[]) {
   chosenPaths = paths;
+}
+
+/** Each library rejects with its own `busyCode` while its picker is open. */
+async function showPicker(busyCode: string) {
+  if (isPickerOpen) throw createCodedError(busyCode);
+  isPickerOpen = true;
+  await Promise.resolve();
+  isPickerOpen = false;
 }
 
 function copyToCache(directoryName: string, path: string) {
@@ -27,12 +36,14 @@ function takeDocuments(isCopied: boolean) {
   return chosenPaths.splice(0).map((path) => ({
     uri: isCopied ? copyToCache('DocumentPicker', path) : grantAccess(path),
     name: basename(path),
+    nativeType: null,
   }));
 }
 
 /** The `ExpoDocumentPicker` native module, which always copies on iOS. */
 export const fakeExpoDocumentPicker = {
   async getDocumentAsync({ copyToCacheDirectory }) {
+    await showPicker('ERR_PICKING_IN_PROGRESS');
     if (chosenPaths.length === 0) return { canceled: true, assets: null };
     return {
       canceled: false,
@@ -44,6 +55,7 @@ export const fakeExpoDocumentPicker = {
 /** The `RNDocumentPicker` native module. */
 export const fakeDocumentPicker = {
   async pick({ mode }) {
+    await showPicker('ASYNC_OP_IN_PROGRESS');
     if (chosenPaths.length === 0) throw createCodedError('OPERATION_CANCELED');
     return takeDocuments(mode !== 'open');
   },

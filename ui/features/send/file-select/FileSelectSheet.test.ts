@@ -1,4 +1,5 @@
 import { rejectWith } from '@sidehop/dev/gallery/engine/scriptedEngine';
+import { createPermissions } from '@sidehop/dev/gallery/platformServices';
 import { STUDIO_MACBOOK } from '@sidehop/dev/gallery/samples/devices';
 import { createSelectionEntry } from '@sidehop/dev/gallery/samples/selection';
 import { createFileSelectState, FILE_SELECT_STATES } from '@sidehop/dev/gallery/states/fileSelect';
@@ -89,6 +90,35 @@ it('clears the selection on closing only after a confirmation', async () => {
   await performSteps(press('button', 'Discard'));
 
   expect(engine.clearSelection).toHaveBeenCalledTimes(1);
+});
+
+describe.each([
+  ['Files', 'pickFiles'],
+  ['Folder', 'pickDirectories'],
+])('a %s pick that needs the photos permission', (tileTitle, pickerName) => {
+  async function pickWithPermission(status) {
+    const services = {
+      [pickerName]: async () => sources,
+      needsPhotoPermission: async () => true,
+      permissions: { ...createPermissions('granted'), requestPermission: async () => status },
+    };
+    const { engine } = await renderApp({ ...FILE_SELECT_STATES['file-select-empty'], services });
+    await performSteps(press('button', new RegExp(`^${tileTitle},`)));
+    return engine;
+  }
+
+  it('is added once the permission is granted', async () => {
+    const engine = await pickWithPermission('granted');
+
+    expect(engine.addSources).toHaveBeenCalledWith(sources);
+  });
+
+  it('is left out after a denial, which is explained', async () => {
+    const engine = await pickWithPermission('denied');
+
+    expect(engine.addSources).not.toHaveBeenCalled();
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
 });
 
 describe('Photos', () => {

@@ -29,10 +29,24 @@ export function usePickers(isFileSelectOpen: boolean) {
     if (!isOpenRef.current) await engine.clearSelection();
   }
 
-  async function pickPhotoSources() {
+  async function requestPhotoPermission() {
     const isAllowed = await photoPermission.requestPermission();
     setPhotoProblem(isAllowed ? null : { kind: 'denied' });
-    if (!isAllowed) return [];
+    return isAllowed;
+  }
+
+  /** Drops the whole pick if the system would hand over altered bytes for a file in it. */
+  async function requireOriginalBytes(sources: PickedSource[]) {
+    const needsPermission = await services.needsPhotoPermission?.(sources);
+    return !needsPermission || (await requestPhotoPermission()) ? sources : [];
+  }
+
+  function addDocuments(pickDocuments: () => Promise<PickedSource[]>) {
+    addPickedSources(() => pickDocuments().then(requireOriginalBytes)).catch(showError);
+  }
+
+  async function pickPhotoSources() {
+    if (!(await requestPhotoPermission())) return [];
     const { sources, failedCount } = await services
       .pickPhotos(setPhotoProgress)
       .finally(() => setPhotoProgress(null));
@@ -50,8 +64,8 @@ export function usePickers(isFileSelectOpen: boolean) {
     photoProgress,
     photoProblem: isResolved ? null : photoProblem,
     openSettings: photoPermission.openSettings,
-    pickFiles: () => void addPickedSources(services.pickFiles).catch(showError),
-    pickDirectories: () => void addPickedSources(services.pickDirectories).catch(showError),
+    pickFiles: () => addDocuments(services.pickFiles),
+    pickDirectories: () => addDocuments(services.pickDirectories),
     pickPhotos: () => void addPickedSources(pickPhotoSources).catch(handlePhotoFailure),
   };
 }
