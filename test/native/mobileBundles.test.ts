@@ -3,8 +3,8 @@ import path from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { readBundleContents } from './support/bundleContents';
-import { exportBundles } from './support/expo';
-import { readJson } from './support/repository';
+import { embedAndroidBundle, exportBundles } from './support/expo';
+import { readJson, readText } from './support/repository';
 
 /** Packages for Node, the browser preview, the desktop hosts and the tests. */
 const FORBIDDEN_PACKAGE_PATTERN =
@@ -53,4 +53,10 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
       expect(contents.packageNames).toContain(packageName);
     },
   );
+});
+
+it('bundles the Android release from a relative entry file', async () => {
+  const bundle = await readText(await embedAndroidBundle());
+
+  expect(bundle.includes('SidehopNative')).toBe(true);
 });

@@ -37,6 +37,14 @@ export async function exportBundles(extraArgs) {
   return outputDirectory;
 }
 
+/** Bundles as Gradle does for a release on Windows, where `--entry-file` is relative to mobile/. */
+export async function embedAndroidBundle() {
+  const bundlePath = path.join(await createOutputDirectory(), 'index.android.bundle');
+  const options = '--platform android --dev false --minify false --entry-file index.ts'.split(' ');
+  await runExpoProgram('cli', ['export:embed', ...options, '--bundle-output', bundlePath]);
+  return bundlePath;
+}
+
 /**
  * Runs `expo prebuild` in a copy of the app, so that a developer's own android/ and ios/ stay as
  * they are. The copy is a Git repository with the original files in its index. Resolves with
