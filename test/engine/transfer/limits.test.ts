@@ -4,7 +4,12 @@ import { describe, expect, it } from 'vitest';
 import { formatRequestHead } from '../../support/testClient';
 import { startDevicePair } from '../../support/testNetwork';
 import { selectFiles, transferFiles } from '../../support/transferSteps';
-import { createRefusal, openPendingSession, startReceiverWithClient } from './rawSession';
+import {
+  createRefusal,
+  openPendingSession,
+  openVerifiedSession,
+  startReceiverWithClient,
+} from './rawSession';
 
 const FILE = { relativePath: 'a.txt', size: 5 };
 
@@ -154,6 +159,19 @@ describe('connection limits', () => {
       await clock.advance(5000);
     }
     expect(network.links.size).toBe(0);
+  });
+});
+
+describe('the limit on incomplete uploads', () => {
+  it('starts 16, and leaves the next one queued', async () => {
+    const { client, sessionId, formatUploadHead } = await openVerifiedSession(Array(17).fill(FILE));
+    for (let index = 0; index < 17; index += 1) {
+      const connection = client.openConnection();
+      await connection.write(formatUploadHead(index, { 'Content-Length': 5 }), 'he');
+      connection.close();
+    }
+    const { items } = (await client.getStatus(sessionId)).body;
+    expect(items.map(({ status }) => status)).toEqual([...Array(16).fill('active'), 'queued']);
   });
 });
 
