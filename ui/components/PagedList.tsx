@@ -15,8 +15,10 @@ import { ScrollArea } from '../primitives/page';
 import { CARD_RADIUS, PAGE_MARGIN } from '../theme';
 import { PAGE_ROW_COUNT, useRowWindow, type RowSource } from './useRowWindow';
 
-/** FlashList lays out every index that it is given, so the rest wait until the first page scrolls away. */
-const INITIAL_ROW_LIMIT = 1000;
+/** FlashList lays out every index that it is given, so the rest wait until the user scrolls. */
+const INITIAL_ROW_LIMIT = 5 * PAGE_ROW_COUNT;
+/** How far beyond the viewport rows are rendered. Every update renders those rows too. */
+const DRAW_DISTANCE = 200;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface RowPosition<Row> {
@@ -97,6 +99,7 @@ export function PagedList<Row>({
       ref={listRef}
       data={indices}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={<>{header}</>}
       ListFooterComponent={<>{footer}</>}
       viewabilityConfig={VIEWABILITY_CONFIG}
