@@ -3,8 +3,10 @@ import { setInterfaces } from './native/fileFakes';
 import { phoneWindow } from './native/interfaceFakes';
 import { notificationCenter } from './native/notifee';
 
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry, AppState, Platform } from 'react-native';
+
+import { pressWhenUnlocked } from '../ui/pressWhenUnlocked';
 
 // Loading the Sentry SDK starts an interval, which would delay Jest's exit.
 jest.mock('@sentry/react-native', () => {
@@ -32,7 +34,7 @@ async function openApp() {
 }
 
 async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }, WAIT_OPTIONS));
+  await pressWhenUnlocked(await screen.findByRole(role, { name }, WAIT_OPTIONS));
 }
 
 describe('the phone entry point', () => {

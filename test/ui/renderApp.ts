@@ -4,7 +4,7 @@ import { GALLERY_SERVICES } from '@sidehop/dev/gallery/platformServices';
 import { SAMPLE_NOW } from '@sidehop/dev/gallery/samples/time';
 import type { Step } from '@sidehop/dev/gallery/steps';
 import type { GalleryState, ScriptedEngine } from '@sidehop/dev/gallery/types';
-import { SidehopApp } from '@sidehop/ui';
+import { PRESS_LOCK_MS, SidehopApp } from '@sidehop/ui';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createElement } from 'react';
 
@@ -13,12 +13,19 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function performSteps(...steps: Step[]) {
+/** Acts at once, as the second half of a double tap does. */
+export async function performStepImmediately(step: Step) {
   const user = userEvent.setup();
+  if (step.action === 'type') await user.paste(screen.getByLabelText(step.label), step.text);
+  else await user[step.action](await screen.findByRole(step.role, { name: step.name }));
+  await advanceTime(0);
+}
+
+/** Waits for the press lock to end before it presses a button. */
+export async function performSteps(...steps: Step[]) {
   for (const step of steps) {
-    if (step.action === 'type') await user.paste(screen.getByLabelText(step.label), step.text);
-    else await user[step.action](await screen.findByRole(step.role, { name: step.name }));
-    await advanceTime(0);
+    if (step.action === 'press' && step.role === 'button') await advanceTime(PRESS_LOCK_MS);
+    await performStepImmediately(step);
   }
 }
 

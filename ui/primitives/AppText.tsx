@@ -1,8 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
-  MAX_FONT_SCALE,
-  MAX_FONT_SCALE_BY_VARIANT,
+  getMaxFontScale,
   TEXT_STYLES,
   useColors,
   type ColorName,
@@ -28,7 +27,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

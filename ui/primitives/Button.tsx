@@ -2,10 +2,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, useColors, type ColorName } from '../theme';
+import {
+  CONTROL_HEIGHT,
+  getMaxFontScale,
+  MIN_TOUCH_SIZE,
+  useColors,
+  type ColorName,
+} from '../theme';
 import { AppText } from './AppText';
 import { Icon, Spinner } from './Icon';
 import { Touchable } from './Touchable';
+import { usePressLock } from './usePressLock';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'plain';
 
@@ -16,7 +23,7 @@ const COLORS_BY_VARIANT: Record<ButtonVariant, { foreground: ColorName; fill?: C
   plain: { foreground: 'accent' },
 };
 const DISABLED_COLORS = { foreground: 'mutedText', fill: 'fill' } as const;
-const MIN_ROW_BUTTON_WIDTH = 110;
+const MIN_ROW_BUTTON_WIDTH = 104;
 
 interface ButtonProps {
   label: string;
@@ -25,8 +32,6 @@ interface ButtonProps {
   icon?: LucideIcon;
   isDisabled?: boolean;
   isBusy?: boolean;
-  /** Ignores presses without looking disabled, for a wait too short to show. */
-  isLocked?: boolean;
 }
 
 export function Button({
@@ -36,17 +41,17 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
-  isLocked = false,
 }: ButtonProps) {
   const colors = useColors();
+  const isLocked = usePressLock();
   const { foreground, fill } = isDisabled ? DISABLED_COLORS : COLORS_BY_VARIANT[variant];
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
-      disabled={isDisabled || isBusy || isLocked}
+      disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }]}
+      style={[styles.button, fill && { backgroundColor: colors[fill] }, isLocked && styles.locked]}
     >
       {isBusy ? (
         <Spinner color={foreground} />
@@ -65,7 +70,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   const cellStyle = {
     flexGrow: 1,
-    flexBasis: MIN_ROW_BUTTON_WIDTH * fontScale,
+    flexBasis: MIN_ROW_BUTTON_WIDTH * Math.min(fontScale, getMaxFontScale('button')),
     maxWidth: '100%',
   } as const;
   return (
@@ -110,12 +115,14 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: CONTROL_HEIGHT / 2,
   },
+  locked: { pointerEvents: 'none' },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   textButton: {
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 16,
+    paddingVertical: 8,
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
 });

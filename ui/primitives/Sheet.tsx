@@ -19,6 +19,7 @@ import { Footer, KeyboardSafeView, ScrollArea, usePageInsets } from './page';
 import { Portal } from './Portal';
 import { TitleBar } from './TitleBar';
 import { useAnnouncement } from './useAnnouncement';
+import { usePressLock } from './usePressLock';
 import { useSheetMotion } from './useSheetMotion';
 import { useShortcuts } from './useShortcuts';
 
@@ -71,6 +72,7 @@ function SheetPanel({
   const { isWide } = useLayout();
   const { SheetDragArea } = usePlatformServices();
   const { backdropStyle, panelStyle, dragOffset, endDrag } = useSheetMotion(onClose);
+  const isLocked = usePressLock();
   useShortcuts({ onClose, onSubmit });
   useAnnouncement(label);
 
@@ -88,7 +90,7 @@ function SheetPanel({
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
       />
       <View style={[styles.frame, { paddingTop: insets.top }, isWide && styles.centeredFrame]}>
-        <Backdrop onPress={ignoresBackdropPress ? undefined : onClose} />
+        <Backdrop onPress={ignoresBackdropPress || isLocked ? undefined : onClose} />
         <Animated.View
           role="dialog"
           aria-modal

@@ -19,7 +19,7 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 export const MAX_FONT_SCALE = 2;
 
 /** Text that is large already grows less, as in the systems' own type scales. */
-export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   display: 1,
   largeTitle: 1.2,
   heading: 1.5,
@@ -27,6 +27,10 @@ export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   button: 1.6,
   tab: 1.1,
 };
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE;
+}
 
 export const MONOSPACE_FONT_FAMILY = Platform.select({
   android: 'monospace',

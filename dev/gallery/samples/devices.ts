@@ -29,13 +29,13 @@ export const OFFICE_PC = createPeer(
   'Office PC',
   'windows',
   '192.168.1.57',
-  '74b8e1053fca92d6a80c5e73d149b62f0ea7c385916dfb2048c3a75e2b90d61f',
+  '74b8e1013fca92d6a80c5e73d149b62f0ea7c385916dfb2048c3a75e2b90d61f',
 );
 export const WORK_IPHONE = createPeer(
   'Work iPhone',
   'ios',
   '192.168.1.42',
-  '2e6bd09a71c4f8533ad7b16e940c25f8e37a8d41c05b69f2b7143ec8d5a0962f',
+  '2e6bd09971c4f8533ad7b16e940c25f8e37a8d41c05b69f2b7143ec8d5a0962f',
 );
 /** Its name has the greatest length that a device name may have. */
 export const LONG_NAMED_DEVICE = createPeer(
@@ -44,6 +44,7 @@ export const LONG_NAMED_DEVICE = createPeer(
   '192.168.100.204',
   'e19c47a3b2580df6c63e91b47a0d82f5594bc7e01f36ad8280d5f3c96e2b7a14',
 );
+export const RIGHT_TO_LEFT_DEVICE: Peer = { ...WORK_IPHONE, name: 'هاتف المكتب' };
 
 export function createKnownDevice(peer: Peer, overrides?: Partial<KnownDevice>): KnownDevice {
   const { ip, port, ...profile } = peer;

@@ -1,6 +1,5 @@
 import type { KnownDevice, Peer, TransferDirection, TrustAssessment } from '@sidehop/core';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DeviceArtwork, FingerprintCard } from '../../components';
@@ -9,9 +8,6 @@ import { Banner, Button, Hero, IconDisc, SectionHeader, Sheet } from '../../prim
 import { useDisplayName } from '../../state';
 import { text } from '../../text';
 import { useLayout } from '../../theme';
-
-/** The sheet opens under a finger that was on Send or the tab bar; a stray tap must not confirm. */
-const CONFIRMATION_DELAY_MS = 700;
 
 interface TrustSheetProps {
   peer: Peer;
@@ -22,6 +18,7 @@ interface TrustSheetProps {
   onCancel: () => void;
 }
 
+/** Enter does not trust: it may be a repeat of the one that opened the sheet. */
 export function TrustSheet(props: TrustSheetProps) {
   const { trust } = props;
   if (trust.level !== 'changed') return <FirstContactSheet {...props} />;
@@ -37,8 +34,6 @@ function FirstContactSheet({ peer, trust, direction, onTrust, onCancel }: TrustS
     <Sheet
       label={title}
       onClose={onCancel}
-      // A request opens this sheet unprompted, so an Enter may have been meant for something else.
-      onSubmit={direction === 'send' ? onTrust : undefined}
       ignoresBackdropPress={direction === 'receive'}
       footer={
         <>
@@ -55,7 +50,7 @@ function FirstContactSheet({ peer, trust, direction, onTrust, onCancel }: TrustS
           message={`${reason} ${text.trust.compareFingerprint[direction](name)}`}
         />
       </View>
-      <FingerprintCard fingerprint={peer.fingerprint} />
+      <FingerprintCard fingerprint={peer.fingerprint} isSmall={isShort} />
     </Sheet>
   );
 }
@@ -69,13 +64,6 @@ function ChangedIdentitySheet({
 }: TrustSheetProps & { previousDevice: KnownDevice }) {
   const { isShort } = useLayout();
   const title = text.trust.changedTitle(useDisplayName(previousDevice));
-  const [isLocked, setIsLocked] = useState(true);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsLocked(false), CONFIRMATION_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-
   return (
     <Sheet
       label={title}
@@ -84,12 +72,7 @@ function ChangedIdentitySheet({
       footer={
         <>
           <Button variant="secondary" label={text.common.cancel} onPress={onCancel} />
-          <Button
-            variant="destructive"
-            label={text.trust.confirmChanged}
-            isLocked={isLocked}
-            onPress={onTrust}
-          />
+          <Button variant="destructive" label={text.trust.confirmChanged} onPress={onTrust} />
         </>
       }
     >
@@ -101,7 +84,7 @@ function ChangedIdentitySheet({
         message={text.trust.changedWarning(formatDate(previousDevice.firstSeenAt))}
       />
       <SectionHeader title={text.trust.newFingerprint} />
-      <FingerprintCard fingerprint={peer.fingerprint} />
+      <FingerprintCard fingerprint={peer.fingerprint} isSmall={isShort} />
     </Sheet>
   );
 }
