@@ -1,11 +1,33 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState } from 'react';
-import { View, type GestureResponderEvent, type PointerEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type PointerEvent } from 'react-native';
 
+import { IconButton } from '../primitives';
 import { Portal } from '../primitives/Portal';
+import { text } from '../text';
 import { PopoverMenu, type Point } from './PopoverMenu';
 import type { ContextMenuProps } from './types';
 
 const SECONDARY_BUTTON = 2;
+
+/** The keyboard's way to the menu. It is visible only while it has the focus. */
+function MenuButton({ title, onOpen }: { title: string; onOpen: (anchor: Point) => void }) {
+  const frameRef = useRef<View>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const openBelow = () =>
+    frameRef.current?.measureInWindow((x, y, _width, height) => onOpen({ x, y: y + height }));
+  return (
+    <View
+      ref={frameRef}
+      collapsable={false}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      style={[styles.buttonFrame, !isFocused && styles.hidden]}
+    >
+      <IconButton icon={Ellipsis} label={text.common.menuLabel(title)} onPress={openBelow} />
+    </View>
+  );
+}
 
 /** The context menu for platforms without a native one. Opens on a long press or a right click. */
 export function PopoverContextMenu({ title, actions, children }: ContextMenuProps) {
@@ -25,6 +47,7 @@ export function PopoverContextMenu({ title, actions, children }: ContextMenuProp
   return (
     <View onPointerDown={handlePress} onTouchStart={handlePress} {...hostProps}>
       {children(openMenu)}
+      <MenuButton title={title} onOpen={setAnchor} />
       {anchor && (
         <Portal>
           <PopoverMenu
@@ -38,3 +61,8 @@ export function PopoverContextMenu({ title, actions, children }: ContextMenuProp
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonFrame: { position: 'absolute', top: 0, right: 10, bottom: 0, justifyContent: 'center' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -10,9 +10,10 @@ import {
 
 import { useColors } from '../theme';
 import { useIsInert } from './InertView';
+import { useFocusReturn } from './useFocusReturn';
 
-const HOVERED_OPACITY = 0.05;
-const PRESSED_OPACITY = 0.12;
+const HOVERED_OPACITY = 0.09;
+const PRESSED_OPACITY = 0.16;
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says. */
@@ -32,6 +33,7 @@ export function Touchable({
 }: TouchableProps) {
   const colors = useColors();
   const isInert = useIsInert();
+  const focusProps = useFocusReturn(isInert);
   const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
@@ -42,6 +44,7 @@ export function Touchable({
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={[styles.control, style]}
+      {...focusProps}
       {...pressableProps}
     >
       {({ pressed }) => (

@@ -17,6 +17,7 @@ export const common = {
   partOfTotal: (part: string, total: string) => `${part} of ${total}`,
   expiresIn: (time: string) => `Expires in ${time}`,
   fingerprintLabel: (groups: string) => `Fingerprint ${groups}`,
+  menuLabel: (name: string) => `Actions for ${name}`,
   platforms: {
     android: 'Android',
     ios: 'iOS',
