@@ -1,4 +1,5 @@
 export { formatCount } from '../text/plural';
 export * from './days';
 export * from './details';
+export * from './isolateName';
 export * from './quantities';

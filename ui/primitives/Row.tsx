@@ -62,7 +62,7 @@ export function Row({
         {hasSeparator && <View style={[styles.separator, { backgroundColor: colors.separator }]} />}
         <View accessible={!isInteractive} style={styles.texts}>
           {titleElement ?? (
-            <AppText variant="label" color={titleColor} numberOfLines={3}>
+            <AppText variant="label" color={titleColor} numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
           )}
@@ -102,6 +102,8 @@ const styles = StyleSheet.create({
   },
   separator: { position: 'absolute', top: 0, left: 0, right: 0, height: StyleSheet.hairlineWidth },
   texts: { flex: 1, paddingVertical: 10 },
+  /** A right-to-left name would otherwise move away from its subtitle. */
+  title: { textAlign: 'left' },
   accessory: { gap: 4, paddingVertical: 4 },
   stackedAccessory: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   inlineAccessory: { maxWidth: '45%', alignItems: 'flex-end' },

@@ -5,6 +5,7 @@ export { Button, ButtonRow, TextButton } from './Button';
 export { Card, CardSegment, RowGroup } from './Card';
 export { Chip } from './Chip';
 export { ConfirmationSheet } from './ConfirmationSheet';
+export { BarButton, FloatingBar } from './FloatingBar';
 export { FlowScreen } from './FlowScreen';
 export { FormSheet } from './FormSheet';
 export { Hero, IconDisc } from './Hero';

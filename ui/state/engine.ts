@@ -1,6 +1,7 @@
 import { getDisplayName, type DeviceProfile, type Engine, type EngineState } from '@sidehop/core';
 import { useStore } from 'zustand';
 
+import { isolateName } from '../format';
 import { useStores } from './stores';
 
 export function useEngine(): Engine {
@@ -13,5 +14,5 @@ export function useEngineState<Value>(selector: (state: EngineState) => Value): 
 }
 
 export function useDisplayName(device: Pick<DeviceProfile, 'name' | 'fingerprint'>): string {
-  return useEngineState((state) => getDisplayName(state.knownDevices, device));
+  return isolateName(useEngineState((state) => getDisplayName(state.knownDevices, device)));
 }

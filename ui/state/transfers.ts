@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { isolateName } from '../format';
 import { useDisplayName, useEngineState } from './engine';
 import { useStores } from './stores';
 
@@ -39,5 +40,5 @@ export function useSetVisibleTransferId() {
 export function usePeerName(transfer: Transfer): string {
   const displayName = useDisplayName(transfer.peer);
   const isUnverified = transfer.direction === 'receive' && transfer.trust.level === 'unverified';
-  return isUnverified ? transfer.peer.name : displayName;
+  return isUnverified ? isolateName(transfer.peer.name) : displayName;
 }

@@ -49,8 +49,10 @@ export const receivedFiles = {
   },
   selection: {
     title: (count: number) => `${formatCount(count)} selected`,
+    selectAll: 'Select all',
     close: 'Cancel selection',
   },
+  shareLimit: (count: number) => `You can share up to ${formatCount(count)} files at a time`,
   missing: 'Moved or deleted',
   missingMessage: (count: number) =>
     pluralize(count, {

@@ -1,4 +1,4 @@
-import { LONG_NAMED_DEVICE, STUDIO_MACBOOK } from '../samples/devices';
+import { LONG_NAMED_DEVICE, RIGHT_TO_LEFT_DEVICE, STUDIO_MACBOOK } from '../samples/devices';
 import { createReceivedFile, RECEIVED_FILES, RECEIVED_TEXT_FILE } from '../samples/receivedFiles';
 import { getPastTime, getRelativeTime } from '../samples/time';
 import { LONG_FILE_NAME } from '../samples/transfers';
@@ -62,6 +62,7 @@ export const RECEIVED_FILES_STATES = {
     ...createListState(),
     receivedFiles: [
       createReceivedFile(LONG_FILE_NAME, 2.1e6, LONG_NAMED_DEVICE, getPastTime(6, 14, 5)),
+      createReceivedFile('تقرير الميزانية.pdf', 3.4e6, RIGHT_TO_LEFT_DEVICE, getPastTime(6, 9, 12)),
       createReceivedFile('año 2025.tar.gz', 912e6, LONG_NAMED_DEVICE, getPastTime(120, 22, 47)),
     ],
   },

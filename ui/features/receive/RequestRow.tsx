@@ -2,7 +2,7 @@ import type { TransferRow } from '@sidehop/core';
 import { StyleSheet, View } from 'react-native';
 
 import { FileArtwork, FileListRow, SelectionMark } from '../../components';
-import { formatBytes, joinDetails } from '../../format';
+import { formatBytes, isolateName, joinDetails } from '../../format';
 import { text } from '../../text';
 
 const CHECKED_STATE_BY_STATUS = { selected: true, unselected: false, mixed: 'mixed' } as const;
@@ -26,7 +26,10 @@ export function RequestRow({ row, onPress }: { row: TransferRow; onPress: () => 
         </View>
       }
       titleColor={row.selectionStatus === 'unselected' ? 'mutedText' : 'text'}
-      subtitle={joinDetails(row.directoryPath, isDirectory && formatContents(row.fileCount))}
+      subtitle={joinDetails(
+        isolateName(row.directoryPath),
+        isDirectory && formatContents(row.fileCount),
+      )}
       value={formatBytes(row.size)}
       trailing={<SelectionMark status={row.selectionStatus} />}
       onPress={onPress}

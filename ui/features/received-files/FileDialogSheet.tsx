@@ -4,6 +4,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import FileX from 'lucide-react-native/icons/file-x';
 import Trash from 'lucide-react-native/icons/trash';
 
+import { isolateName } from '../../format';
 import { Button, ConfirmationSheet, Hero, IconDisc, Sheet } from '../../primitives';
 import { text } from '../../text';
 import { ReceivedTextCard } from './ReceivedTextCard';
@@ -12,7 +13,7 @@ import type { FileActions, FileDialog } from './useFileActions';
 const filesText = text.receivedFiles;
 
 function describeFiles([firstFile, ...otherFiles]: ReceivedFile[]): string {
-  if (firstFile && otherFiles.length === 0) return firstFile.name;
+  if (firstFile && otherFiles.length === 0) return isolateName(firstFile.name);
   return text.common.fileCount(otherFiles.length + 1);
 }
 

@@ -1,21 +1,21 @@
 import type { ReceivedFile } from '@sidehop/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { memo } from 'react';
 
 import { FileListRow, SelectionMark } from '../../components';
-import { formatBytes, formatDay, formatTimeOfDay, joinDetails } from '../../format';
+import { formatBytes, formatDay, formatTimeOfDay, isolateName, joinDetails } from '../../format';
 import { usePlatformServices } from '../../platform/context';
 import { Icon } from '../../primitives';
 import { text } from '../../text';
 import { createMenuActions } from './menuActions';
 import { ReceivedFileImage } from './ReceivedFileImage';
 import type { FileActions } from './useFileActions';
-import type { FileSelection } from './useFileSelection';
 import { useIsFileMissing } from './useIsFileMissing';
 
 function getContentProps(file: ReceivedFile, isMissing: boolean) {
   const details = isMissing
     ? [text.receivedFiles.missing]
-    : [formatBytes(file.size), file.senderName, formatTimeOfDay(file.receivedAt)];
+    : [formatBytes(file.size), isolateName(file.senderName), formatTimeOfDay(file.receivedAt)];
   return {
     name: file.name,
     kind: file.category,
@@ -30,17 +30,24 @@ function getContentProps(file: ReceivedFile, isMissing: boolean) {
 interface ReceivedFileRowProps {
   file: ReceivedFile;
   actions: FileActions;
-  selection: FileSelection;
+  isSelecting: boolean;
+  isSelected: boolean;
+  onToggle: (file: ReceivedFile) => void;
 }
 
-export function ReceivedFileRow({ file, actions, selection }: ReceivedFileRowProps) {
+function ReceivedFileContent({
+  file,
+  actions,
+  isSelecting,
+  isSelected,
+  onToggle,
+}: ReceivedFileRowProps) {
   const { ContextMenu } = usePlatformServices();
   const isMissing = useIsFileMissing(file.id);
   const contentProps = getContentProps(file, isMissing);
-  const toggleFile = () => selection.toggleFile(file);
+  const toggleFile = () => onToggle(file);
 
-  if (selection.files.length > 0) {
-    const isSelected = selection.hasFile(file);
+  if (isSelecting) {
     return (
       <FileListRow
         {...contentProps}
@@ -71,3 +78,6 @@ export function ReceivedFileRow({ file, actions, selection }: ReceivedFileRowPro
     </ContextMenu>
   );
 }
+
+/** The screen renders on every keystroke of a search, before the matching rows arrive. */
+export const ReceivedFileRow = memo(ReceivedFileContent);

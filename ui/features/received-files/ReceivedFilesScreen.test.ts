@@ -3,6 +3,7 @@ import { RECEIVED_FILES, SAMPLE_LINK } from '@sidehop/dev/gallery/samples/receiv
 import { RECEIVED_FILES_STATES as STATES } from '@sidehop/dev/gallery/states/receivedFiles';
 import { longPress, press } from '@sidehop/dev/gallery/steps';
 import { advanceTime, performSteps, renderApp } from '@sidehop/test/ui/renderApp';
+import { createKeyboard } from '@sidehop/test/ui/systemEvents';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -15,6 +16,10 @@ function getListedNames() {
 
 function getMenuTitles() {
   return screen.getAllByRole('menuitem').map((item) => item.props.accessibilityLabel);
+}
+
+function createSelectAllSteps(rowName) {
+  return [longPress('button', rowName), press('menuitem', 'Select'), press('button', 'Select all')];
 }
 
 describe('the list', () => {
@@ -185,6 +190,41 @@ describe('a selection', () => {
 
     expect(engine[commandName].mock.calls).toEqual([[[OLDER_PHOTO.id, NEWEST_PHOTO.id]]]);
     expect(screen.getByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  test('Select all takes only the files that the filter lists', async () => {
+    const { services } = await renderApp(STATES['received-files-filter']);
+
+    await performSteps(...createSelectAllSteps(/^IMG_2253/), press('button', 'Share'));
+
+    expect(services.shareFiles).toHaveBeenCalledWith([NEWEST_PHOTO, OLDER_PHOTO]);
+  });
+
+  test('Select all includes the rows that are not loaded', async () => {
+    await renderApp(STATES['received-files-many']);
+
+    await performSteps(...createSelectAllSteps(/^IMG_12000/));
+
+    expect(screen.getByRole('heading', { name: '10,000 selected' })).toBeOnTheScreen();
+  });
+
+  test('that is too large to share states the limit', async () => {
+    const { services } = await renderApp(STATES['received-files-many']);
+
+    await performSteps(...createSelectAllSteps(/^IMG_12000/), press('button', 'Share'));
+
+    expect(screen.getByText('You can share up to 500 files at a time')).toBeOnTheScreen();
+    expect(services.shareFiles).not.toHaveBeenCalled();
+  });
+
+  test('ends on Escape, which leaves the search open', async () => {
+    const { subscribeToKeys, pressKey } = createKeyboard();
+    await renderApp({ ...STATES['received-files-search'], services: { subscribeToKeys } });
+    await performSteps(...createSelectAllSteps(/^Kitchen/));
+
+    await pressKey('Escape');
+
+    expect(getListedNames()).toEqual(['Tax papers 2026.zip', 'Kitchen.skp']);
   });
 
   test('ends when a filter could hide a selected file', async () => {

@@ -23,10 +23,10 @@ const filesText = text.receivedFiles;
 export function ReceivedFilesScreen() {
   const engine = useEngine();
   const history = useHistory();
-  const selection = useFileSelection();
+  const [query, setQuery] = useState(UNFILTERED_QUERY);
+  const selection = useFileSelection(query);
   const actions = useFileActions(selection.clearFiles);
   const bottomInset = useTabBarInset();
-  const [query, setQuery] = useState(UNFILTERED_QUERY);
   const [isSearching, setIsSearching] = useState(false);
   const selectedCount = selection.files.length;
 
@@ -83,7 +83,7 @@ export function ReceivedFilesScreen() {
             <SearchField
               searchText={query.searchText}
               onChange={(searchText) => changeQuery({ searchText })}
-              onClose={closeSearch}
+              onClose={selectedCount > 0 ? selection.clearFiles : closeSearch}
             />
           )
         }
@@ -96,7 +96,13 @@ export function ReceivedFilesScreen() {
           bottomInset={bottomInset}
           renderRow={(file, { previousRow, nextRow }) => (
             <DaySegment file={file} previousFile={previousRow} nextFile={nextRow}>
-              <ReceivedFileRow file={file} actions={actions} selection={selection} />
+              <ReceivedFileRow
+                file={file}
+                actions={actions}
+                isSelecting={selectedCount > 0}
+                isSelected={selection.hasFile(file)}
+                onToggle={selection.toggleFile}
+              />
             </DaySegment>
           )}
         />

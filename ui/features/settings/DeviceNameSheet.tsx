@@ -1,6 +1,7 @@
 import { getErrorCode, MAX_DEVICE_NAME_LENGTH, parseDeviceName } from '@sidehop/core';
 import { useState } from 'react';
 
+import { formatError } from '../../format';
 import { FormSheet, TextField } from '../../primitives';
 import { text } from '../../text';
 
@@ -41,8 +42,7 @@ export function DeviceNameSheet({
   }
 
   function showSaveError(error: unknown) {
-    const errorText = text.errors[getErrorCode(error)];
-    setErrorMessage(`${errorText.title}. ${errorText.message}`);
+    setErrorMessage(formatError(getErrorCode(error)));
     setIsSaving(false);
   }
 

@@ -19,18 +19,20 @@ import {
 } from '../../primitives';
 import { useDisplayName, useEngine, useToast } from '../../state';
 import { text } from '../../text';
+import { useLayout } from '../../theme';
 import { DeviceNameSheet } from './DeviceNameSheet';
 
 const { savedDevices } = text.settings;
 
 function SavedDeviceHero({ device, name }: { device: KnownDevice; name: string }) {
+  const { isShort } = useLayout();
   const lastConnected = savedDevices.lastConnected(
     formatDay(device.lastConnectedAt, 'inSentence'),
     formatTimeOfDay(device.lastConnectedAt),
   );
   return (
     <Hero
-      artwork={<DeviceArtwork platform={device.platform} size={96} />}
+      artwork={<DeviceArtwork platform={device.platform} size={isShort ? 48 : 96} />}
       title={name}
       subtitle={joinDetails(text.common.platforms[device.platform], lastConnected)}
     >
@@ -94,7 +96,7 @@ export function SavedDeviceSheet({ device, onClose }: SavedDeviceSheetProps) {
         <DeviceNameSheet
           title={savedDevices.rename}
           hint={savedDevices.renameHint(device.name)}
-          currentName={name}
+          currentName={device.nickname ?? device.name}
           saveName={renameDevice}
           onClose={() => setPendingAction(null)}
         />
