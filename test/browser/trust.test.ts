@@ -14,6 +14,20 @@ it("shows the receiver's fingerprint on first contact", async ({ sender, receive
   expect(await sender.readCode('Fingerprint')).toBe(receiver.state.profile.fingerprint);
 });
 
+it("lets the receiver compare the sender's fingerprint with the sender's screen", async ({
+  sender,
+  receiver,
+}) => {
+  await selectFiles(sender, { 'notes.txt': 100 });
+  await sender.press('Send 1 file');
+
+  await sender.press('Trust');
+
+  await sender.expectText('Waiting for Pixel 9');
+  await receiver.expectText('Trust Travel iPhone?');
+  expect(await sender.readCode('Fingerprint')).toBe(await receiver.readCode('Fingerprint'));
+});
+
 it('sends no request when Trust is cancelled', async ({ sender, receiver }) => {
   await selectFiles(sender, { 'notes.txt': 100 });
   await sender.press('Send 1 file');

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 interface SectionHeaderProps {
   title: string;
   value?: string;
-  /** A `TextButton`. */
+  /** A `TextButton` or a `Badge`. */
   action?: ReactNode;
   isLarge?: boolean;
 }

@@ -5,6 +5,19 @@ import type { PermissionKind, PermissionStatus } from '../platform/types';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useToast } from './useToast';
 
+/** The returned function prompts at most once. Transfers work whatever its outcome. */
+export function useRequestNotifications(): () => void {
+  const { permissions } = usePlatformServices();
+
+  async function requestNotifications() {
+    if ((await permissions?.getStatus('notifications')) === 'undetermined') {
+      await permissions?.requestPermission('notifications');
+    }
+  }
+
+  return () => void requestNotifications().catch(() => undefined);
+}
+
 /** Reads the status again whenever the app returns, as it does from the system's settings. */
 export function usePermission(kind: PermissionKind) {
   const { permissions } = usePlatformServices();

@@ -32,6 +32,7 @@ export const receive = {
       `This needs ${size}, and only ${freeSpace} is free. Free up space, or untick some files.`,
     skipExisting: (count: number) => `Skip ${formatCount(count)} you already have`,
     skipExistingDetail: 'Same name, size and date',
+    offeredCount: (count: string) => `${count} offered`,
     selectedTotal: (count: string, size: string) => `${count} selected · ${size}`,
     declinesIn: (time: string) => `Declines automatically in ${time}`,
     accept: 'Accept',
@@ -44,6 +45,7 @@ export const receive = {
     remainingTime: 'Time left on the PIN',
     wrongAttempt: (count: number) =>
       `Wrong PIN entered. ${pluralize(count, { one: '# attempt', other: '# attempts' })} left.`,
+    outgoingPrompt: (name: string) => `To send your files, enter the PIN from ${name}.`,
     lockedSubtitle: (name: string) => `${name} has to wait, or you can cancel.`,
     lockedFor: (time: string) => `Next try in ${time}`,
     unavailableTitle: 'The PIN can’t be shown again',

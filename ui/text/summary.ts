@@ -24,5 +24,6 @@ export const summary = {
   savedTo: (directoryLabel: string) => `Saved to ${directoryLabel}`,
   sendRemaining: (count: number) => `Send the remaining ${formatCount(count)}`,
   sendAgain: 'Send again',
+  scanAgain: 'Scan again',
   viewReceivedFiles: 'View received files',
 };

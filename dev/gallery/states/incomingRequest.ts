@@ -6,6 +6,7 @@ import {
   createDirectoryRow,
   createFileRow,
   createIncomingTransfer,
+  createOutgoingTransfer,
   createPhotoRows,
   LONG_FILE_NAME,
   REQUEST_ROWS,
@@ -102,6 +103,16 @@ export const INCOMING_REQUEST_STATES = {
     lockoutUntil: getRelativeTime(27),
     remainingAttemptCount: 0,
   }),
+  'pin-display-both-directions': {
+    state: {
+      incomingTransfer: createIncomingTransfer(),
+      outgoingTransfer: createOutgoingTransfer({
+        status: 'awaitingPin',
+        pinExpiresAt: getRelativeTime(272),
+      }),
+    },
+    steps: [press('button', 'Accept')],
+  },
   'pin-display-after-reload': createRequestState({
     status: 'awaitingPin',
     pinExpiresAt: getRelativeTime(184),

@@ -1,12 +1,15 @@
 import { rejectWith } from '@sidehop/dev/gallery/engine/scriptedEngine';
 import { createKnownDevice, STUDIO_MACBOOK } from '@sidehop/dev/gallery/samples/devices';
 import { getRelativeTime } from '@sidehop/dev/gallery/samples/time';
-import { createIncomingTransfer } from '@sidehop/dev/gallery/samples/transfers';
+import {
+  createIncomingTransfer,
+  createOutgoingTransfer,
+} from '@sidehop/dev/gallery/samples/transfers';
 import {
   createRequestState,
   INCOMING_REQUEST_STATES as STATES,
 } from '@sidehop/dev/gallery/states/incomingRequest';
-import { openTab, press } from '@sidehop/dev/gallery/steps';
+import { openTab, press, typeText } from '@sidehop/dev/gallery/steps';
 import { advanceTime, performSteps, renderApp, updateState } from '@sidehop/test/ui/renderApp';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
@@ -24,8 +27,6 @@ describe('Trust', () => {
     await renderApp(createRequestState({ trust }));
     expect(queryAcceptButton()).toBeNull();
 
-    // The button for a changed identity ignores a press that comes too early.
-    await advanceTime(1000);
     await performSteps(press('button', buttonName));
 
     expect(queryAcceptButton()).toBeOnTheScreen();
@@ -130,7 +131,7 @@ describe('Incoming Request', () => {
   test('the total counts only ticked files', async () => {
     await renderApp(STATES['request-selection']);
 
-    expect(screen.getByText('214 of 216 files')).toBeOnTheScreen();
+    expect(screen.getByText('216 files offered')).toBeOnTheScreen();
     expect(screen.getByText('214 files selected · 1.1 GB')).toBeOnTheScreen();
   });
 
@@ -191,6 +192,18 @@ describe('PIN display', () => {
     await renderApp(STATES[stateName]);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
+  });
+
+  test('takes the PIN of an outgoing transfer while it shows its own', async () => {
+    const { engine } = await renderApp(STATES['pin-display']);
+    await updateState(engine, {
+      outgoingTransfer: createOutgoingTransfer({ status: 'awaitingPin' }),
+    });
+
+    await performSteps(typeText('PIN', '135790'));
+
+    expect(engine.submitPin.mock.calls).toEqual([['135790']]);
     expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
   });
 

@@ -1,7 +1,7 @@
 import { isEndedStatus, type IncomingTransferState } from '@sidehop/core';
 import { useState } from 'react';
 
-import { useDisplayName, useEngine, useEngineState, useToast } from '../../state';
+import { useEngine, useEngineState, usePeerName, useToast } from '../../state';
 import { TrustSheet } from '../trust/TrustSheet';
 import { EndedRequestSheet } from './EndedRequestSheet';
 import { PinSheet } from './PinSheet';
@@ -11,12 +11,10 @@ function IncomingRequest({ transfer }: { transfer: IncomingTransferState }) {
   const { id, peer, status, trust } = transfer;
   const engine = useEngine();
   const { showError } = useToast();
-  const displayName = useDisplayName(peer);
+  const senderName = usePeerName(transfer);
   const [pin, setPin] = useState<string | null>(null);
   const [isAccepting, setIsAccepting] = useState(false);
 
-  // An unverified sender can claim any fingerprint, so it must not get that device's nickname.
-  const senderName = trust.level === 'unverified' ? peer.name : displayName;
   const sheetProps = { transfer, senderName };
   const declineRequest = () => void engine.declineRequest(id).catch(showError);
 

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { CountdownPill, DeviceArtwork } from '../../components';
 import { Banner, Button, Hero, IconDisc, Sheet } from '../../primitives';
-import { useEngine, useToast } from '../../state';
+import { useEngine, useEngineState, useToast } from '../../state';
 import { text } from '../../text';
 import { useLayout } from '../../theme';
+import { OutgoingPinSection, selectTransferAwaitingPin } from './OutgoingPinSection';
 import { PinCard } from './PinCard';
 import type { RequestProps } from './types';
 
@@ -43,6 +44,7 @@ export function PinSheet(props: PinSheetProps) {
   const engine = useEngine();
   const { showError } = useToast();
   const { isShort } = useLayout();
+  const outgoingTransfer = useEngineState(selectTransferAwaitingPin);
   const { artwork, title, subtitle } = getHeading(props);
   const hasWrongAttempt = status === 'awaitingPin' && remainingAttemptCount < MAX_PIN_ATTEMPT_COUNT;
   const cancelTransfer = () => void engine.cancelTransfer(id).catch(showError);
@@ -55,7 +57,7 @@ export function PinSheet(props: PinSheetProps) {
       footer={<Button variant="secondary" label={text.common.cancel} onPress={cancelTransfer} />}
     >
       <View style={styles.content}>
-        <Hero artwork={!isShort && artwork} title={title} subtitle={subtitle}>
+        <Hero artwork={!isShort && !outgoingTransfer && artwork} title={title} subtitle={subtitle}>
           {status === 'locked' && lockoutUntil !== null && (
             <CountdownPill deadline={lockoutUntil} getLabel={text.receive.pin.lockedFor} />
           )}
@@ -64,6 +66,7 @@ export function PinSheet(props: PinSheetProps) {
         {hasWrongAttempt && (
           <Banner tone="warning" message={text.receive.pin.wrongAttempt(remainingAttemptCount)} />
         )}
+        {outgoingTransfer && <OutgoingPinSection transfer={outgoingTransfer} />}
       </View>
     </Sheet>
   );

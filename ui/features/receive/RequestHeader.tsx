@@ -1,10 +1,10 @@
-import type { IncomingTransferState } from '@sidehop/core';
+import type { IncomingTransferState, TrustAssessment } from '@sidehop/core';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { DeviceArtwork, FingerprintCard, TrustedBadge } from '../../components';
-import { formatBytes, formatContentCount, formatCount, joinDetails } from '../../format';
+import { formatBytes, formatContentCount, joinDetails } from '../../format';
 import { Badge, Banner, Hero, Row, RowGroup, SectionHeader, Switch } from '../../primitives';
 import { useEngine, useToast } from '../../state';
 import { text } from '../../text';
@@ -15,25 +15,10 @@ import { UnavailableDirectoryBanner } from './UnavailableDirectoryBanner';
 
 const { request } = text.receive;
 
-function SenderHero({ transfer: { peer, trust }, senderName }: RequestProps) {
-  const { isShort } = useLayout();
-  return (
-    <Hero
-      artwork={!isShort && <DeviceArtwork platform={peer.platform} size={84} />}
-      title={senderName}
-      subtitle={joinDetails(text.common.platforms[peer.platform], request.subtitle)}
-    >
-      {trust.level === 'unverified' ? (
-        <Badge
-          tone={trust.hasConflict ? 'danger' : 'warning'}
-          icon={ShieldAlert}
-          label={request.unverified}
-        />
-      ) : (
-        <TrustedBadge />
-      )}
-    </Hero>
-  );
+function TrustBadge({ trust }: { trust: TrustAssessment }) {
+  if (trust.level !== 'unverified') return <TrustedBadge />;
+  const tone = trust.hasConflict ? 'danger' : 'warning';
+  return <Badge tone={tone} icon={ShieldAlert} label={request.unverified} />;
 }
 
 function UnverifiedWarning({ hasConflict }: { hasConflict: boolean }) {
@@ -74,25 +59,37 @@ function SkipExistingCard({ transfer }: { transfer: IncomingTransferState }) {
   );
 }
 
-function formatSelectedCount(transfer: IncomingTransferState): string {
-  const { fileCount, offeredFileCount } = transfer;
-  if (fileCount === offeredFileCount) return formatContentCount(transfer);
-  return text.common.partOfTotal(formatCount(fileCount), text.common.fileCount(offeredFileCount));
+function FileListHeading({ transfer }: { transfer: IncomingTransferState }) {
+  const { fileCount, offeredFileCount, totalBytes } = transfer;
+  return fileCount < offeredFileCount ? (
+    <SectionHeader title={request.offeredCount(text.common.fileCount(offeredFileCount))} />
+  ) : (
+    <SectionHeader title={formatContentCount(transfer)} value={formatBytes(totalBytes)} />
+  );
 }
 
 export function RequestHeader({ transfer, senderName }: RequestProps) {
   const { peer, trust, totalBytes, existingFileCount } = transfer;
+  // In a low window the picture goes and the badge shares a line, so that the first files show.
+  const { isShort } = useLayout();
+  const badge = <TrustBadge trust={trust} />;
   return (
     <View>
       <View style={styles.sender}>
-        <SenderHero transfer={transfer} senderName={senderName} />
+        <Hero
+          artwork={!isShort && <DeviceArtwork platform={peer.platform} size={84} />}
+          title={senderName}
+          subtitle={joinDetails(text.common.platforms[peer.platform], request.subtitle)}
+        >
+          {!isShort && badge}
+        </Hero>
         {trust.level === 'unverified' && <UnverifiedWarning hasConflict={trust.hasConflict} />}
         <StorageWarning totalBytes={totalBytes} />
       </View>
-      <SectionHeader title={text.settings.fingerprint.peerTitle} />
+      <SectionHeader title={text.settings.fingerprint.peerTitle} action={isShort && badge} />
       <FingerprintCard fingerprint={peer.fingerprint} isSmall />
       {existingFileCount > 0 && <SkipExistingCard transfer={transfer} />}
-      <SectionHeader title={formatSelectedCount(transfer)} value={formatBytes(totalBytes)} />
+      <FileListHeading transfer={transfer} />
     </View>
   );
 }

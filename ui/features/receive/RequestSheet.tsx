@@ -6,12 +6,11 @@ import { formatBytes, formatCountdown } from '../../format';
 import { AppText, Button, ButtonRow, CardSegment, Sheet, useAnnouncement } from '../../primitives';
 import { useEngine, useToast } from '../../state';
 import { text } from '../../text';
-import { CARD_RADIUS, PAGE_MARGIN, useColors } from '../../theme';
 import { RequestHeader } from './RequestHeader';
 import { RequestRow } from './RequestRow';
 import type { RequestProps } from './types';
 
-/** Repeats the total once something is unticked, because the header scrolls out of view. */
+/** The total of a partial selection is shown here, because the header scrolls out of view. */
 function RequestStatus({ transfer }: { transfer: IncomingTransferState }) {
   const { fileCount, offeredFileCount, totalBytes, decisionExpiresAt } = transfer;
   const remainingSeconds = useRemainingSeconds(decisionExpiresAt);
@@ -41,16 +40,6 @@ function RequestStatus({ transfer }: { transfer: IncomingTransferState }) {
       >
         {text.receive.request.declinesIn(formatCountdown(remainingSeconds))}
       </AppText>
-    </View>
-  );
-}
-
-/** Rounds the card where the footer cuts it off. Clipping the list would hide its scroll bar. */
-function BottomCorners() {
-  const colors = useColors();
-  return (
-    <View style={styles.cornerFrame}>
-      <View style={[styles.cornerBorder, { borderColor: colors.background }]} />
     </View>
   );
 }
@@ -111,26 +100,8 @@ export function RequestSheet({
           </CardSegment>
         )}
       />
-      <BottomCorners />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  status: { marginTop: -8 },
-  cornerFrame: {
-    position: 'absolute',
-    bottom: 0,
-    justifyContent: 'flex-end',
-    width: '100%',
-    height: CARD_RADIUS,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
-  cornerBorder: {
-    height: 2 * (CARD_RADIUS + PAGE_MARGIN),
-    marginBottom: -PAGE_MARGIN,
-    borderRadius: CARD_RADIUS + PAGE_MARGIN,
-    borderWidth: PAGE_MARGIN,
-  },
-});
+const styles = StyleSheet.create({ status: { marginTop: -8 } });

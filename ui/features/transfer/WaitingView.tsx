@@ -1,15 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CountdownPill, PulseRings } from '../../components';
-import { CloseButton, FlowScreen, Hero, Spinner, useAnnouncement } from '../../primitives';
-import { useDisplayName } from '../../state';
+import { CountdownPill, FingerprintCard, PulseRings } from '../../components';
+import {
+  CloseButton,
+  FlowScreen,
+  Hero,
+  SectionHeader,
+  Spinner,
+  useAnnouncement,
+} from '../../primitives';
+import { useDisplayName, useEngineState } from '../../state';
 import { text } from '../../text';
 import { useLayout } from '../../theme';
 import { CancelFooter, type CancellableViewProps } from './CancelFooter';
 
+/** The receiver is asked to compare its copy with this one, and the tabs are out of reach. */
+function OwnFingerprint() {
+  const fingerprint = useEngineState((state) => state.profile?.fingerprint);
+  if (!fingerprint) return null;
+  return (
+    <>
+      <SectionHeader title={text.settings.fingerprint.title} />
+      <FingerprintCard fingerprint={fingerprint} isSmall />
+    </>
+  );
+}
+
 export function WaitingView({ transfer, onCancel }: CancellableViewProps) {
   const { peer, decisionExpiresAt } = transfer;
-  const { isShort, isCompact } = useLayout();
+  const { height, isShort, isCompact } = useLayout();
   const name = useDisplayName(peer);
   const isDelivered = decisionExpiresAt !== null;
   const title = isDelivered ? text.transfer.waitingTitle(name) : text.send.connectingTitle(name);
@@ -22,7 +41,9 @@ export function WaitingView({ transfer, onCancel }: CancellableViewProps) {
       footer={<CancelFooter transfer={transfer} onCancel={onCancel} />}
     >
       <View style={styles.content}>
-        <PulseRings isActive platform={peer.platform} size={isShort || isCompact ? 170 : 290} />
+        {!(isShort && isCompact) && (
+          <PulseRings isActive platform={peer.platform} size={height * 0.28} />
+        )}
         <Hero title={title} message={message} />
         <View style={styles.status}>
           {isDelivered ? (
@@ -32,13 +53,12 @@ export function WaitingView({ transfer, onCancel }: CancellableViewProps) {
           )}
         </View>
       </View>
-      <View style={styles.spacer} />
+      <OwnFingerprint />
     </FlowScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 2, justifyContent: 'center', gap: 20 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 16 },
   status: { minHeight: 36, justifyContent: 'center' },
-  spacer: { flexGrow: 1 },
 });

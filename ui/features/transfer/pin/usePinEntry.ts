@@ -2,7 +2,7 @@ import { getErrorCode, PIN_LENGTH } from '@sidehop/core';
 import { useState } from 'react';
 
 import { usePlatformServices } from '../../../platform/context';
-import { useEngine, useToast } from '../../../state';
+import { useEngine, useRequestNotifications, useToast } from '../../../state';
 
 /** Number pads in Arabic and Persian type their own digits, whose code points end in their value. */
 function parseDigits(inputText: string): string {
@@ -15,16 +15,13 @@ function parseDigits(inputText: string): string {
 /** Holds the typed digits, and submits them as soon as there are enough. */
 export function usePinEntry() {
   const engine = useEngine();
-  const { playHaptic, permissions } = usePlatformServices();
+  const { playHaptic } = usePlatformServices();
+  // A transfer that continues in the background is shown as a notification.
+  const requestNotifications = useRequestNotifications();
   const { showError } = useToast();
   const [pin, setPin] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
   const isVerifying = pin.length === PIN_LENGTH;
-
-  /** Android shows a transfer that continues in the background as a notification. */
-  function requestNotifications() {
-    permissions?.requestPermission('notifications').catch(showError);
-  }
 
   function handleFailure(error: unknown) {
     const errorCode = getErrorCode(error);

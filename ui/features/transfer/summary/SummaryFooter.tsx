@@ -1,4 +1,5 @@
 import type { ErrorCode, TransferState } from '@sidehop/core';
+import RadarIcon from 'lucide-react-native/icons/radar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
 import { useOpenTab } from '../../../navigation/routes';
@@ -42,6 +43,9 @@ export function SummaryFooter({
           }
           onPress={() => void engine.sendRemaining().catch(showError)}
         />
+      )}
+      {errorCode === 'identity_mismatch' && (
+        <Button icon={RadarIcon} label={text.summary.scanAgain} onPress={() => openTab('Send')} />
       )}
       {direction === 'receive' && doneCount > 0 && (
         <Button label={text.summary.viewReceivedFiles} onPress={() => openTab('ReceivedFiles')} />

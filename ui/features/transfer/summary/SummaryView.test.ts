@@ -1,3 +1,4 @@
+import { RIGHT_TO_LEFT_DEVICE } from '@sidehop/dev/gallery/samples/devices';
 import { createOutgoingTransfer } from '@sidehop/dev/gallery/samples/transfers';
 import { SUMMARY_STATES } from '@sidehop/dev/gallery/states/summary';
 import { press } from '@sidehop/dev/gallery/steps';
@@ -102,4 +103,24 @@ it.each([
 
   expect(engine.dismissTransfer.mock.calls).toEqual([['incoming-transfer']]);
   expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
+});
+
+it('leads to a new scan after an identity mismatch', async () => {
+  const { engine } = await renderApp(SUMMARY_STATES['summary-identity-mismatch']);
+  engine.startScan.mockClear();
+
+  await performSteps(press('button', 'Scan again'));
+
+  expect(engine.startScan).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a right-to-left name apart from the size after it', async () => {
+  const { outgoingTransfer } = SUMMARY_STATES['summary-sent'].state;
+  await renderApp({
+    state: { outgoingTransfer: { ...outgoingTransfer, peer: RIGHT_TO_LEFT_DEVICE } },
+  });
+
+  expect(
+    screen.getByText(`To \u200e${RIGHT_TO_LEFT_DEVICE.name}\u200e · 2.3 GB in 27 s`),
+  ).toBeOnTheScreen();
 });
