@@ -16,8 +16,9 @@ const getButton = (name) => screen.getByRole('button', { name });
 const getHeading = (name) => screen.getByRole('heading', { name });
 
 describe('scanning', () => {
-  it('starts one scan at launch', async () => {
-    const { engine } = await renderApp();
+  // On Android the engine, and its finished scan, can outlive the interface.
+  it.each(['idle', 'finished'])('starts one scan at launch from status %s', async (status) => {
+    const { engine } = await renderApp({ state: { scan: { status } } });
 
     expect(engine.startScan).toHaveBeenCalledTimes(1);
   });

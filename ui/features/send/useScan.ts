@@ -11,7 +11,7 @@ export function useScan(isNetworkUsable: boolean) {
   const { showError } = useToast();
   const status = useEngineState((state) => state.scan.status);
   const canScan = useIsFocused() && isNetworkUsable;
-  const couldScan = useRef(canScan);
+  const couldScan = useRef(status === 'scanning');
   const hasNoDevices = useEngineState((state) => state.discoveredDevices.length === 0);
   const [isInterrupted, setIsInterrupted] = useState(false);
 
