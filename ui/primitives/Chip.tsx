@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, useColors } from '../theme';
+import { MIN_TOUCH_SIZE, useColors, useLayout } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -16,6 +16,7 @@ interface ChipProps {
 /** One of several exclusive choices. */
 export function Chip({ label, isSelected, onPress }: ChipProps) {
   const colors = useColors();
+  const paddingHorizontal = useLayout().isCompact ? 11 : 15;
   return (
     <Touchable
       role="radio"
@@ -23,7 +24,10 @@ export function Chip({ label, isSelected, onPress }: ChipProps) {
       aria-checked={isSelected}
       hitSlop={HIT_SLOP}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}
+      style={[
+        styles.chip,
+        { paddingHorizontal, backgroundColor: isSelected ? colors.text : colors.surface },
+      ]}
     >
       <AppText variant="caption" color={isSelected ? 'surface' : 'text'}>
         {label}
@@ -37,7 +41,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: CHIP_HEIGHT,
     marginVertical: HIT_SLOP,
-    paddingHorizontal: 15,
     borderRadius: CHIP_HEIGHT,
   },
 });

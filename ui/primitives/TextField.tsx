@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import {
@@ -27,6 +27,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   hint?: string;
   icon?: LucideIcon;
   isLabelHidden?: boolean;
+  /** A `TextButton` beside the label. */
+  action?: ReactNode;
 }
 
 /**
@@ -51,6 +53,7 @@ export function TextField({
   hint,
   icon,
   isLabelHidden,
+  action,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
@@ -71,9 +74,12 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <AppText variant="caption" color="mutedText" style={styles.inset}>
-          {label}
-        </AppText>
+        <View style={[styles.labelLine, Boolean(action) && styles.tallLabelLine]}>
+          <AppText variant="caption" color="mutedText" style={[styles.inset, styles.label]}>
+            {label}
+          </AppText>
+          {action}
+        </View>
       )}
       <View style={[styles.box, { backgroundColor: colors.surface, borderColor }]}>
         {icon && <Icon icon={icon} color="mutedText" size={20} />}
@@ -111,6 +117,9 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: 7 },
   inset: { paddingHorizontal: 16 },
+  labelLine: { flexDirection: 'row', alignItems: 'center' },
+  tallLabelLine: { marginTop: -6, marginBottom: -7 },
+  label: { flex: 1 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -20,6 +20,7 @@ export const FLOATING_SHADOW = hasShadows ? '0 8px 24px rgba(0, 0, 0, 0.14)' : u
 const MIN_WIDE_WIDTH = 840;
 const MIN_REGULAR_WIDTH = 340;
 const MIN_REGULAR_HEIGHT = 700;
+const MIN_LARGE_FONT_SCALE = 1.5;
 
 /** A host whose `Dimensions` do not follow its window provides the measured size here. */
 export const WindowSizeContext = createContext<{ width: number; height: number } | null>(null);
@@ -33,6 +34,7 @@ export function useLayout() {
     isWide: width >= MIN_WIDE_WIDTH,
     /** A narrow window or large text: parts that share a line must stack. */
     isCompact: Math.min(width, SHEET_WIDTH) / fontScale < MIN_REGULAR_WIDTH,
-    isShort: height < MIN_REGULAR_HEIGHT,
+    /** A low window or large text: pictures must shrink or go. */
+    isShort: height < MIN_REGULAR_HEIGHT || fontScale >= MIN_LARGE_FONT_SCALE,
   };
 }

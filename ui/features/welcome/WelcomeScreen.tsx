@@ -19,7 +19,7 @@ const BENEFITS = [
 export function WelcomeScreen() {
   const engine = useEngine();
   const { showError } = useToast();
-  const { isShort } = useLayout();
+  const { isShort, isCompact } = useLayout();
   const { isUndetermined, requestPermission } = usePermission('localNetwork');
   const [isBusy, setIsBusy] = useState(false);
 
@@ -42,7 +42,7 @@ export function WelcomeScreen() {
       }
     >
       <View style={[styles.content, !isShort && styles.tallContent]}>
-        <AppIcon size={isShort ? 60 : 86} />
+        {!(isShort && isCompact) && <AppIcon size={isShort ? 60 : 86} />}
         <AppText role="heading" variant="largeTitle" style={!isShort && styles.tallHeading}>
           <AppText variant="largeTitle" color="accent" style={styles.greeting}>
             {text.welcome.greeting}

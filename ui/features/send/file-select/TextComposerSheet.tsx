@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 
 import { usePlatformServices } from '../../../platform/context';
-import { FormSheet, SectionHeader, TextButton, TextField } from '../../../primitives';
+import { FormSheet, TextButton, TextField } from '../../../primitives';
 import { useEngine, useToast } from '../../../state';
 import { text } from '../../../text';
 
@@ -43,15 +43,11 @@ export function TextComposerSheet({ onClose }: { onClose: () => void }) {
       onSubmit={addText}
       onClose={onClose}
     >
-      <SectionHeader
-        title={labels.label}
+      <TextField
+        label={labels.label}
         action={
           <TextButton label={labels.paste} onPress={() => void pasteText().catch(showError)} />
         }
-      />
-      <TextField
-        label={labels.label}
-        isLabelHidden
         placeholder={labels.placeholder}
         errorMessage={isTooLong ? labels.tooLong : null}
         value={draft}

@@ -9,7 +9,7 @@ import { text } from '../../../text';
 import { MIN_TOUCH_SIZE, useLayout } from '../../../theme';
 import { Radar } from './Radar';
 
-const RADAR_SIZES = { short: 170, regular: 230, wide: 360 };
+const RADAR_SIZES = { short: 150, regular: 230, wide: 360 };
 
 interface ScanStatusProps {
   onRescan: () => void;
