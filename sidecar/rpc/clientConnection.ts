@@ -29,6 +29,23 @@ export interface RpcConnection {
   close(): void;
 }
 
+/** Windows can emit the first message before `open`, and until `open` a `send` throws. */
+function subscribeToMessages(
+  socket: InstanceType<typeof WebSocket>,
+  onMessage: (data: unknown) => void,
+): void {
+  const earlyMessages: unknown[] = [];
+  let isOpen = false;
+  socket.addEventListener('message', ({ data }) => {
+    if (isOpen) onMessage(data);
+    else earlyMessages.push(data);
+  });
+  socket.addEventListener('open', () => {
+    isOpen = true;
+    for (const data of earlyMessages.splice(0)) onMessage(data);
+  });
+}
+
 export function openRpcConnection(
   { port, token }: RpcEndpoint,
   events: ClientEvents,
@@ -37,7 +54,7 @@ export function openRpcConnection(
   const subprotocols = [RPC_SUBPROTOCOL, TOKEN_SUBPROTOCOL_PREFIX + token];
   const socket = new WebSocket(`ws://${RPC_HOST}:${port}`, subprotocols);
   let handleMessage: ((data: unknown) => void) | null = null;
-  socket.addEventListener('message', ({ data }) => handleMessage?.(data));
+  subscribeToMessages(socket, (data) => handleMessage?.(data));
   socket.addEventListener('error', onDisconnect);
   socket.addEventListener('close', onDisconnect);
   const server = createBirpc<RemoteCommands, ClientEvents>(events, {
