@@ -1,6 +1,8 @@
 import { SidehopApp, useSystemColors, WindowSizeContext } from '@sidehop/ui';
 import { useState, type ComponentProps } from 'react';
-import { View, type LayoutRectangle } from 'react-native';
+import { Platform, View, type LayoutRectangle } from 'react-native';
+
+import { WindowsReducedMotion } from './WindowsReducedMotion';
 
 /**
  * Measures the window, because `Dimensions` is wrong on both hosts: Windows reports the initial
@@ -14,6 +16,7 @@ export function DesktopApp(appProps: ComponentProps<typeof SidehopApp>) {
       onLayout={(event) => setWindowSize(event.nativeEvent.layout)}
       style={{ flex: 1, backgroundColor: background }}
     >
+      {Platform.OS === 'windows' && <WindowsReducedMotion />}
       <WindowSizeContext value={windowSize}>
         <SidehopApp {...appProps} />
       </WindowSizeContext>

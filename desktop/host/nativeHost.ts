@@ -1,5 +1,10 @@
 import type { PickedSource } from '@sidehop/core';
-import { TurboModuleRegistry, type NativeModule, type TurboModule } from 'react-native';
+import {
+  NativeEventEmitter,
+  TurboModuleRegistry,
+  type NativeModule,
+  type TurboModule,
+} from 'react-native';
 
 export interface PickedItem {
   path: string;
@@ -17,7 +22,7 @@ interface NativeHost extends TurboModule, NativeModule {
   /** On macOS, a package such as an app is picked here, and has the kind `directory`. */
   pickFiles(isMediaOnly: boolean): Promise<PickedItem[]>;
   pickDirectories(allowsMultiple: boolean): Promise<PickedItem[]>;
-  /** The files and directories of the latest drag. macOS only. */
+  /** The files and directories of the latest drag. */
   readDraggedItems(): Promise<PickedItem[]>;
 
   /** Resolves with `false` if no app can open the file. */
@@ -40,4 +45,15 @@ interface NativeHost extends TurboModule, NativeModule {
 /** Carries a `ShortcutKey`. Enter is not reported while a control has the keyboard focus. */
 export const SHORTCUT_KEY_EVENT = 'shortcutKey';
 
+/** Carries a `FileDrag`. Windows only. */
+export const FILE_DRAG_EVENT = 'fileDrag';
+
+/** `x` and `y` are the pointer's position in the window, and are 0 for `leave`. */
+export interface FileDrag {
+  phase: 'hover' | 'leave' | 'drop';
+  x: number;
+  y: number;
+}
+
 export const nativeHost = TurboModuleRegistry.getEnforcing<NativeHost>('SidehopHost');
+export const hostEvents = new NativeEventEmitter(nativeHost);

@@ -1,20 +1,19 @@
 import { JsStackNavigator, type PlatformServices, PopoverContextMenu } from '@sidehop/ui';
-import { NativeEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import { nativeHost, SHORTCUT_KEY_EVENT } from '../host/nativeHost';
+import { hostEvents, nativeHost, SHORTCUT_KEY_EVENT } from '../host/nativeHost';
 import { MacDropTarget } from './MacDropTarget';
 import { pickDirectories, pickDownloadDirectory, pickFiles, pickPhotos } from './pickers';
 import { Thumbnail } from './Thumbnail';
+import { WindowsDropTarget } from './WindowsDropTarget';
 
 export function createDesktopServices(appVersion: string): PlatformServices {
-  const hostEvents = new NativeEventEmitter(nativeHost);
   return {
     appVersion,
     StackNavigator: JsStackNavigator,
     ContextMenu: PopoverContextMenu,
     Thumbnail,
-    // React Native for Windows has no drag-and-drop events.
-    DropTarget: Platform.OS === 'macos' ? MacDropTarget : undefined,
+    DropTarget: Platform.OS === 'macos' ? MacDropTarget : WindowsDropTarget,
     pickFiles,
     pickDirectories,
     pickPhotos,

@@ -12,6 +12,12 @@ export function createPickedSource({ path, kind }: PickedItem): PickedSource {
   return { uri: path, kind, name };
 }
 
+/** Calls `onDrop` with the items of the latest drag, unless it had none. */
+export async function deliverDrop(onDrop: (sources: PickedSource[]) => void): Promise<void> {
+  const items = await nativeHost.readDraggedItems();
+  if (items.length > 0) onDrop(items.map(createPickedSource));
+}
+
 export async function pickFiles(): Promise<PickedSource[]> {
   return (await nativeHost.pickFiles(false)).map(createPickedSource);
 }

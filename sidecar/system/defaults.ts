@@ -4,22 +4,17 @@ import { join } from 'node:path';
 import type { DevicePlatform } from '@sidehop/core';
 import getAppPaths from 'env-paths';
 
-import { createPowerShellCommand, readCommandOutput } from './commands';
-
-// Windows lets the user move Downloads. The GUID is FOLDERID_Downloads.
-const WINDOWS_DOWNLOADS_SCRIPT = [
-  '[Console]::OutputEncoding = [Text.Encoding]::UTF8;',
-  String.raw`Get-ItemPropertyValue 'HKCU:\Software\Microsoft\Windows\CurrentVersion\Explorer\User Shell Folders'`,
-  "'{374DE290-123F-4565-9164-39C4925E467B}'",
-].join(' ');
+import { readCommandOutput } from './commands';
 
 export function getSystemDefaults() {
   const platform: DevicePlatform = process.platform === 'win32' ? 'windows' : 'macos';
+  // Windows lets the user move Downloads, and only the host can ask the shell for its path.
+  const downloadsPath = process.env.SIDEHOP_DOWNLOADS_PATH || join(homedir(), 'Downloads');
   return {
     platform,
     defaultDeviceName: readComputerName() ?? hostname(),
     dataDirectory: getAppPaths('Sidehop', { suffix: '' }).data,
-    defaultDownloadDirectory: join(readDownloadsPath() ?? join(homedir(), 'Downloads'), 'Sidehop'),
+    defaultDownloadDirectory: join(downloadsPath, 'Sidehop'),
   };
 }
 
@@ -27,9 +22,4 @@ export function getSystemDefaults() {
 function readComputerName(): string | null {
   if (process.platform !== 'darwin') return null;
   return readCommandOutput(['/usr/sbin/scutil', '--get', 'ComputerName']);
-}
-
-function readDownloadsPath(): string | null {
-  if (process.platform !== 'win32') return null;
-  return readCommandOutput(createPowerShellCommand(WINDOWS_DOWNLOADS_SCRIPT));
 }

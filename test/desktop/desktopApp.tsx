@@ -60,8 +60,7 @@ export function registerDesktopApp() {
     // State arrives from another process at any time, so React must not expect it inside `act`.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     jest.clearAllMocks();
-    render(<RootComponent />);
-    resizeWindow(1024, 768);
+    mountApp();
   });
 
   afterEach(async () => {
@@ -74,6 +73,11 @@ export function registerDesktopApp() {
     for (const sidecar of [...hostProcess.sidecars, peerSidecar]) await sidecar.close();
     for (const device of [app, peer]) await device.files.dispose();
   });
+}
+
+export function mountApp() {
+  render(<RootComponent />);
+  resizeWindow(1024, 768);
 }
 
 export function resizeWindow(width, height) {

@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync, truncateSync } from 'node:fs';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { app, peer, registerDesktopApp } from './desktopApp';
+import { dropOnTopmostTarget, emitWindowsDrag } from './drags';
 import { hostProcess, nativeHostFake } from './native/nativeHost';
 import {
   acceptRequest,
@@ -82,17 +83,28 @@ it('closes File Select on Escape', async () => {
   await waitFor(() => expect(screen.queryByRole('button', { name: /^Files/ })).toBeNull());
 });
 
-if (Platform.OS === 'macos') {
-  it('selects the files of a dropped directory', async () => {
-    app.files.writeFile('Trip/a.jpg', 'a');
-    app.files.writeFile('Trip/b.jpg', 'b');
-    const item = { path: app.files.getPath('Trip'), kind: 'directory' };
-    nativeHostFake.readDraggedItems.mockResolvedValueOnce([item]);
-    const topmostTarget = screen.root.findAll(({ props }) => props.draggedTypes).at(-1);
+it('selects the files of a dropped directory', async () => {
+  app.files.writeFile('Trip/a.jpg', 'a');
+  app.files.writeFile('Trip/b.jpg', 'b');
+  const item = { path: app.files.getPath('Trip'), kind: 'directory' };
+  nativeHostFake.readDraggedItems.mockResolvedValueOnce([item]);
 
-    fireEvent(topmostTarget, 'drop');
+  dropOnTopmostTarget();
 
-    expect(await findSendButton('2 files')).toBeOnTheScreen();
+  expect(await findSendButton('2 files')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'windows') {
+  it.each([
+    { phase: 'hover', x: 150, y: 150 },
+    { phase: 'drop', x: 99, y: 150 },
+    { phase: 'drop', x: 200, y: 150 },
+    { phase: 'drop', x: 150, y: 99 },
+    { phase: 'drop', x: 150, y: 200 },
+  ])('reads no files for a $phase at $x, $y', (drag) => {
+    emitWindowsDrag(drag);
+
+    expect(nativeHostFake.readDraggedItems).not.toHaveBeenCalled();
   });
 }
 

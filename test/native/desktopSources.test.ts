@@ -1,8 +1,15 @@
+import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { describe, expect, it } from 'vitest';
 
-import { createOutputDirectory, listSourceFiles, readText, runCommand } from './support/repository';
+import {
+  createOutputDirectory,
+  getPackageDirectory,
+  listSourceFiles,
+  readText,
+  runCommand,
+} from './support/repository';
 import { createSyntaxChecker } from './support/syntaxChecker';
 
 const MINGW_PREFIX = 'x86_64-w64-mingw32';
@@ -14,7 +21,10 @@ async function listMatches(file, pattern) {
 
 /** The grammar has no preprocessor. */
 function removeWindowsMacros(source) {
-  return source.replaceAll(/REACT_(MODULE|INIT|METHOD)\(.*\)|\bCALLBACK\b/g, '');
+  return source.replaceAll(
+    /REACT_(MODULE|INIT|METHOD)\(.*\)|\b(CALLBACK|STDMETHODCALLTYPE)\b/g,
+    '',
+  );
 }
 
 describe.each([
@@ -53,6 +63,34 @@ it("compiles the Win32 sources and the icon, and links them with the project's l
   await expect(build).resolves.toBe('');
 });
 
+/** Evaluates the conditionals of a library's Objective-C as a macOS build does, without its imports. */
+async function preprocessForMacos(directory) {
+  const files = (await readdir(directory, { recursive: true })).filter((file) =>
+    /\.(h|mm?)$/.test(file),
+  );
+  const sources = await Promise.all(files.map((file) => readText(directory, file)));
+  const inputPath = path.join(await createOutputDirectory(), 'library.cpp');
+  await writeFile(inputPath, sources.join('\n').replaceAll(/^\s*#\s*(import|include)\b.*/gm, ''));
+  const flags = ['-E', '-P', '-DTARGET_OS_OSX', '-DRCT_NEW_ARCH_ENABLED'];
+  return runCommand(`${MINGW_PREFIX}-g++-posix`, [...flags, inputPath]);
+}
+
+it.each([
+  'react-native-reanimated/apple',
+  'react-native-safe-area-context/ios',
+  'react-native-svg/apple',
+  'react-native-worklets/apple',
+])('%s uses no UIKit class on macOS that has no alias', async (directory) => {
+  const source = await preprocessForMacos(getPackageDirectory(directory));
+  const hostHeader = await readText('node_modules/react-native-macos/React/Base/RCTUIKit.h');
+  const aliases = (hostHeader + source).match(
+    /(?<=@compatibility_alias |#define |typedef NS\w+ )UI\w+/g,
+  );
+  const classNames = source.match(/\bUI[A-Z]\w+(?= \*)/g) ?? [];
+
+  expect(classNames.filter((name) => !aliases.includes(name))).toEqual([]);
+});
+
 describe('the native module', async () => {
   const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
   const interfaceMethods = (
@@ -77,7 +115,7 @@ describe('the native module', async () => {
     expect(methods).toEqual(interfaceMethods);
   });
 
-  it('has every method but the one for drops on Windows', async () => {
+  it('has every method of the TypeScript interface on Windows', async () => {
     const signatures = await listMatches(
       'desktop/windows/Sidehop/HostModule.cpp',
       /REACT_METHOD\((\w+)\)\s+void \1\(([^)]*)/g,
@@ -91,6 +129,6 @@ describe('the native module', async () => {
         isAsync: parameters.includes('ReactPromise'),
       }));
 
-    expect(methods).toEqual(interfaceMethods.filter(({ name }) => name !== 'readDraggedItems'));
+    expect(methods).toEqual(interfaceMethods);
   });
 });

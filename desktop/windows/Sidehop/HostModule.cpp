@@ -4,6 +4,7 @@
 
 #include <NativeModules.h>
 
+#include <filesystem>
 #include <map>
 #include <thread>
 
@@ -11,6 +12,7 @@
 #include "System/Clipboard.h"
 #include "System/FileActions.h"
 #include "System/FileDialogs.h"
+#include "System/FileDrag.h"
 #include "System/MainWindow.h"
 #include "System/ShortcutKeys.h"
 #include "System/SidecarProcess.h"
@@ -60,12 +62,13 @@ void SettleOnCompletion(ReactPromise<Result> const &promise, Operation const &op
   });
 }
 
-PickedItems DescribeItems(Paths const &paths, std::wstring const &kind) {
+PickedItems DescribeItems(Paths const &paths) {
   PickedItems items;
   for (auto const &path : paths) {
+    std::error_code ignoredError;
     auto &item = items.emplace_back();
     item[L"path"] = path;
-    item[L"kind"] = kind;
+    item[L"kind"] = std::filesystem::is_directory(path, ignoredError) ? L"directory" : L"file";
   }
   return items;
 }
@@ -91,6 +94,10 @@ struct HostModule {
         if (key == L"Enter" && HasFocusedControl(context)) return;
         context.EmitJSEvent(L"RCTDeviceEventEmitter", L"shortcutKey", key);
       });
+      SetFileDragHandler(window, [context](char const *phase, double x, double y) {
+        React::JSValueObject drag{{"phase", phase}, {"x", x}, {"y", y}};
+        context.EmitJSEvent(L"RCTDeviceEventEmitter", L"fileDrag", drag);
+      });
     });
   }
 
@@ -102,14 +109,21 @@ struct HostModule {
   REACT_METHOD(pickFiles)
   void pickFiles(bool isMediaOnly, ReactPromise<PickedItems> promise) noexcept {
     RunOnNewThread(promise, [window = m_window, isMediaOnly] {
-      return DescribeItems(PickFiles(window, isMediaOnly), L"file");
+      return DescribeItems(PickFiles(window, isMediaOnly));
     });
   }
 
   REACT_METHOD(pickDirectories)
   void pickDirectories(bool allowsMultiple, ReactPromise<PickedItems> promise) noexcept {
     RunOnNewThread(promise, [window = m_window, allowsMultiple] {
-      return DescribeItems(PickDirectories(window, allowsMultiple), L"directory");
+      return DescribeItems(PickDirectories(window, allowsMultiple));
+    });
+  }
+
+  REACT_METHOD(readDraggedItems)
+  void readDraggedItems(ReactPromise<PickedItems> promise) noexcept {
+    m_context.UIDispatcher().Post([promise] {
+      RunOnNewThread(promise, [paths = GetDroppedPaths()] { return DescribeItems(paths); });
     });
   }
 

@@ -2,6 +2,7 @@
 
 #include "AutolinkedNativeModules.g.h"
 #include "HostModule.h"
+#include "System/FileDrag.h"
 #include "System/MainWindow.h"
 #include "System/ShortcutKeys.h"
 #include "System/SidecarProcess.h"
@@ -54,7 +55,8 @@ int CALLBACK WinMain(HINSTANCE, HINSTANCE, PSTR, int) {
 
   app.ReactViewOptions().ComponentName(L"Sidehop");
   app.Start();
-  // The handler holds a React context, which must not outlive `app`.
+  // Each handler holds a React context, which must not outlive `app`.
+  Sidehop::RemoveFileDragHandler();
   Sidehop::RemoveShortcutKeyHandler();
   return 0;
 }

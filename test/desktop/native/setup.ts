@@ -43,7 +43,10 @@ jest.doMock('@sentry/react-native', () => {
 });
 
 const { DeviceEventEmitter, NativeModules, Platform } = jest.requireActual('react-native');
-const accessibilityModule = { announceForAccessibility: jest.fn() };
+const accessibilityModule = {
+  announceForAccessibility: jest.fn(),
+  isReduceMotionEnabled: jest.fn((onResult) => onResult(false)),
+};
 Object.assign(NativeModules, {
   SidehopHost: nativeHostFake,
   WebSocketModule: createWebSocketModule((name, event) => DeviceEventEmitter.emit(name, event)),

@@ -2,6 +2,8 @@
 
 #include <windows.h>
 
+#include <shlobj.h>
+
 #include <memory>
 #include <mutex>
 
@@ -44,6 +46,17 @@ HANDLE MakeInheritable(UniqueHandle const &handle) {
   return handle.get();
 }
 
+// The sidecar inherits the environment of this process.
+void PrepareEnvironment() {
+  // The user's options are meant for another Node, and can load code or prevent the start.
+  SetEnvironmentVariableW(L"NODE_OPTIONS", nullptr);
+  // After a failure, `downloadsPath` is null, which deletes the variable.
+  PWSTR downloadsPath = nullptr;
+  SHGetKnownFolderPath(FOLDERID_Downloads, KF_FLAG_DONT_VERIFY, nullptr, &downloadsPath);
+  SetEnvironmentVariableW(L"SIDEHOP_DOWNLOADS_PATH", downloadsPath);
+  CoTaskMemFree(downloadsPath);
+}
+
 // Closes the host's copies of `input` and `output`, so that a read ends when the child exits.
 UniqueHandle CreateSidecarProcess(UniqueHandle input, UniqueHandle output) {
   std::wstring directory = GetAppDirectory() + L"\\Sidecar";
@@ -59,8 +72,7 @@ UniqueHandle CreateSidecarProcess(UniqueHandle input, UniqueHandle output) {
   startup.hStdOutput = MakeInheritable(output);
   startup.hStdError = MakeInheritable(nullDevice);
 
-  // The user's options are meant for another Node, and can load code or prevent the start.
-  SetEnvironmentVariableW(L"NODE_OPTIONS", nullptr);
+  PrepareEnvironment();
   PROCESS_INFORMATION process{};
   CheckWin32(
       CreateProcessW(
