@@ -34,7 +34,7 @@ export const BASE_LOCKOUT_MS = 30 * SECOND_MS;
 export const MAX_LOCKOUT_MS = 30 * MINUTE_MS;
 
 // Uploads
-export const CHUNK_BYTES = MIB;
+export const CHUNK_BYTES = 1024 * KIB;
 /** Files up to this size are read and saved whole, in batches. */
 export const MAX_SMALL_FILE_BYTES = 256 * KIB;
 export const MAX_BATCH_FILE_COUNT = 128;
@@ -47,7 +47,7 @@ export const IDLE_TIMEOUT_MS = 15 * SECOND_MS;
 export const MAX_HEAD_BYTES = 16 * KIB;
 export const MAX_JSON_BODY_BYTES = 4 * KIB;
 export const MAX_PREPARE_BODY_BYTES = 64 * MIB;
-export const LARGE_PREPARE_BODY_BYTES = MIB;
+export const LARGE_PREPARE_BODY_BYTES = 1024 * KIB;
 export const MAX_ENTRY_COUNT = 200_000;
 export const MAX_PATH_BYTES = 4096;
 export const MAX_SEGMENT_BYTES = 255;
