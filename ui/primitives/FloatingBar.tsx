@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: TAB_BAR_HEIGHT / 2,
   },
   /** Evens out the buttons, and still lets a long label widen its own. */
-  label: { minWidth: 64 },
+  label: { minWidth: 62, paddingHorizontal: 4 },
 });

@@ -15,6 +15,8 @@ import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
 const BORDER_WIDTH = 1.5;
+/** The fraction of the window's height that fits in a sheet above the keyboard. */
+const MULTILINE_HEIGHT_SCALE = 0.18;
 
 /** macOS draws a square ring around a focused input. React Native's typings lack this prop. */
 export const NO_FOCUS_RING_PROPS = { enableFocusRing: false };
@@ -57,7 +59,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
-  const { isShort } = useLayout();
+  const multilineHeight = useLayout().height * MULTILINE_HEIGHT_SCALE;
   const [isFocused, setIsFocused] = useState(false);
   const [mirroredValue, setMirroredValue] = useMirroredValue(value);
   // An accent border would read as an error.
@@ -95,7 +97,7 @@ export function TextField({
           style={[
             styles.input,
             { color: colors.text },
-            inputProps.multiline && { height: isShort ? 96 : 168, verticalAlign: 'top' },
+            inputProps.multiline && { height: multilineHeight, verticalAlign: 'top' },
           ]}
           {...NO_FOCUS_RING_PROPS}
           {...inputProps}

@@ -25,6 +25,7 @@ const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   heading: 1.5,
   section: 1.6,
   button: 1.6,
+  badge: 1.4,
   tab: 1.1,
 };
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CountdownPill, FingerprintCard, PulseRings } from '../../components';
+import { CountdownPill, DeviceArtwork, FingerprintCard, PulseRings } from '../../components';
 import {
   CloseButton,
   FlowScreen,
@@ -33,6 +33,12 @@ export function WaitingView({ transfer, onCancel }: CancellableViewProps) {
   const isDelivered = decisionExpiresAt !== null;
   const title = isDelivered ? text.transfer.waitingTitle(name) : text.send.connectingTitle(name);
   const message = isDelivered ? text.transfer.waitingMessage : text.transfer.connectingMessage;
+  const artwork =
+    isShort && isCompact ? (
+      <DeviceArtwork platform={peer.platform} size={64} />
+    ) : (
+      <PulseRings isActive platform={peer.platform} size={height * 0.3} />
+    );
   useAnnouncement(title, message);
 
   return (
@@ -41,10 +47,7 @@ export function WaitingView({ transfer, onCancel }: CancellableViewProps) {
       footer={<CancelFooter transfer={transfer} onCancel={onCancel} />}
     >
       <View style={styles.content}>
-        {!(isShort && isCompact) && (
-          <PulseRings isActive platform={peer.platform} size={height * 0.28} />
-        )}
-        <Hero title={title} message={message} />
+        <Hero artwork={artwork} title={title} message={message} />
         <View style={styles.status}>
           {isDelivered ? (
             <CountdownPill deadline={decisionExpiresAt} getLabel={text.send.timeLeft} />
