@@ -7,7 +7,7 @@ import { createRoot } from 'react-dom/client';
 import { consoleCrashReporter } from '../device/consoleCrashReporter';
 import { createScriptedEngine } from './engine/scriptedEngine';
 import { setFontScale } from './fontScale';
-import { GALLERY_SERVICES } from './platformServices';
+import { COMPUTER_SERVICES, GALLERY_SERVICES } from './platformServices';
 import { COMPUTER_STATE } from './samples/state';
 import { GALLERY_STATES } from './states';
 
@@ -31,9 +31,14 @@ function listStates() {
 function renderState(name: string, deviceKind: 'phone' | 'desktop'): void {
   const galleryState = GALLERY_STATES[name];
   if (!galleryState) throw new Error(`The gallery has no state "${name}".`);
-  const state = { ...(deviceKind === 'desktop' && COMPUTER_STATE), ...galleryState.state };
+  const isComputer = deviceKind === 'desktop';
+  const state = { ...(isComputer && COMPUTER_STATE), ...galleryState.state };
   const engine = createScriptedEngine({ ...galleryState, state });
-  const services = { ...GALLERY_SERVICES, ...galleryState.services };
+  const services = {
+    ...GALLERY_SERVICES,
+    ...(isComputer && COMPUTER_SERVICES),
+    ...galleryState.services,
+  };
   flushSync(() => root.render(null));
   flushSync(() =>
     root.render(

@@ -5,6 +5,8 @@ import {
   type PermissionStatus,
   type PlatformServices,
 } from '@sidehop/ui';
+import { createElement } from 'react';
+import { View } from 'react-native';
 
 import { version } from '../../package.json';
 import { SampleThumbnail } from './SampleThumbnail';
@@ -23,6 +25,12 @@ export const GALLERY_SERVICES: PlatformServices = {
   shareFiles: () => Promise.resolve(),
   readClipboard: () => Promise.resolve(''),
   writeClipboard: () => Promise.resolve(),
+};
+
+/** What a Mac adds to `GALLERY_SERVICES`. */
+export const COMPUTER_SERVICES: Partial<PlatformServices> = {
+  DropTarget: ({ style, children }) => createElement(View, { style }, children),
+  revealFile: () => Promise.resolve(),
 };
 
 /** Returns permissions that all have `status`, before and after a request. */
