@@ -7,14 +7,15 @@ import { DiskBacklog } from '../storage/diskBacklog';
 import type { FileWriter, SavedFile } from '../storage/fileWriter';
 import type { OutputDirectory } from '../storage/outputDirectory';
 import { SessionStorage } from '../storage/sessionStorage';
-import { createUuid } from '../support/uuid';
+import { createUuidFactory } from '../support/uuid';
 import type { TransferItem } from '../transfer/itemList';
 import type { Transfer } from '../transfer/transfer';
+
+const FREE_SPACE_INTERVAL_MS = 1000;
 
 /** An item whose upload has started. It outlives a broken connection, so the upload can continue. */
 export interface OpenFile {
   item: TransferItem;
-  directory: OutputDirectory;
   writer: FileWriter;
   commit: Promise<void> | null;
 }
@@ -24,7 +25,8 @@ export class IncomingFiles {
   readonly backlog = new DiskBacklog();
   private readonly storage: SessionStorage;
   private readonly openFiles = new Map<TransferItem, OpenFile>();
-  private hasCheckedFreeSpace = false;
+  private readonly createRecordId: () => string;
+  private freeSpaceCheckedAt = -Infinity;
   private mayHaveLeftPart = false;
 
   constructor(
@@ -33,31 +35,39 @@ export class IncomingFiles {
     private readonly senderName: string,
   ) {
     this.storage = new SessionStorage(context, this.backlog);
+    this.createRecordId = createUuidFactory(context.adapters.cryptoProvider);
   }
 
   createDirectory(directoryPath: string): Promise<OutputDirectory> {
     return this.storage.openDirectory(directoryPath);
   }
 
-  /** Checks the free space, before the first file and before each large one, and opens the directory. */
-  async prepareDirectory(item: TransferItem): Promise<OutputDirectory> {
-    if (!this.hasCheckedFreeSpace || item.size > MAX_SMALL_FILE_BYTES) await this.assertFreeSpace();
-    return this.storage.openDirectory(splitPath(item.relativePath).directoryPath);
+  /** Asks the volume before the first file, and then at most once per interval. */
+  async assertFreeSpace(): Promise<void> {
+    const time = this.context.adapters.clock.getMonotonicTime();
+    if (time - this.freeSpaceCheckedAt < FREE_SPACE_INTERVAL_MS) return;
+    const freeBytes = await this.storage.getFreeBytes();
+    const remainingBytes = this.transfer.itemList.getRemainingBytes();
+    if (freeBytes !== null && freeBytes < remainingBytes) {
+      const message = `remainingBytes (${remainingBytes}) exceeds freeBytes (${freeBytes})`;
+      throw new SidehopError('insufficient_storage', message);
+    }
+    this.freeSpaceCheckedAt = time;
   }
 
-  openFile(item: TransferItem, directory: OutputDirectory): OpenFile {
+  openFile(item: TransferItem): OpenFile {
     let file = this.openFiles.get(item);
     if (!file) {
-      file = { item, directory, writer: this.storage.createWriter(directory, item), commit: null };
+      file = { item, writer: this.storage.createWriter(item), commit: null };
       this.openFiles.set(item, file);
     }
     return file;
   }
 
   /** Saves the file, records it in the history and marks its item done. */
-  async saveFile({ item, directory, writer }: OpenFile): Promise<void> {
+  async saveFile({ item, writer }: OpenFile): Promise<void> {
     try {
-      await this.recordFile(item, directory, await writer.commit());
+      await this.recordFile(item, await writer.commit());
       this.transfer.itemList.completeItem(item);
     } catch (error) {
       this.mayHaveLeftPart ||= item.size > MAX_SMALL_FILE_BYTES;
@@ -93,23 +103,12 @@ export class IncomingFiles {
     await this.context.openDownloadRoot().catch(() => undefined);
   }
 
-  private async assertFreeSpace(): Promise<void> {
-    const freeBytes = await this.storage.getFreeBytes();
-    const remainingBytes = this.transfer.itemList.getRemainingBytes();
-    if (freeBytes !== null && freeBytes < remainingBytes) {
-      const message = `remainingBytes (${remainingBytes}) exceeds freeBytes (${freeBytes})`;
-      throw new SidehopError('insufficient_storage', message);
-    }
-    this.hasCheckedFreeSpace = true;
-  }
-
-  private async recordFile(item: TransferItem, directory: OutputDirectory, savedFile: SavedFile) {
-    const { clock, cryptoProvider } = this.context.adapters;
-    const relativePath = joinPath(directory.savedPath, savedFile.name);
+  private async recordFile(item: TransferItem, savedFile: SavedFile): Promise<void> {
+    const relativePath = joinPath(savedFile.directoryPath, savedFile.name);
     const isRenamed =
       relativePath !== item.relativePath && relativePath !== item.relativePath.normalize('NFC');
     item.savedPath = isRenamed ? relativePath : null;
-    item.receivedFileId = createUuid(cryptoProvider);
+    item.receivedFileId = this.createRecordId();
     const record = {
       id: item.receivedFileId,
       localUri: savedFile.uri,
@@ -120,7 +119,7 @@ export class IncomingFiles {
       isText: item.isText,
       senderName: this.senderName,
       senderFingerprint: this.transfer.fields.peer.fingerprint,
-      receivedAt: clock.getTime(),
+      receivedAt: this.context.adapters.clock.getTime(),
     };
     // The file is whole on disk, so it is done even if the history cannot be stored.
     await this.context.recordReceivedFiles([record]).catch(this.context.reportError);

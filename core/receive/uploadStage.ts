@@ -94,9 +94,10 @@ export class UploadStage {
 
   private async readBody(request: HttpRequest, item: TransferItem, offset: number) {
     const { contentLength } = request;
-    if (contentLength !== null && offset + contentLength !== item.size)
+    if (contentLength !== null && offset + contentLength !== item.size) {
       throw new Refusal('size_mismatch');
-    const file = this.openFile(item, await this.prepareDirectory(item));
+    }
+    const file = await this.openFile(item);
     let position = offset;
     while (request.hasUnreadBody()) {
       if (this.files.backlog.isFull()) await this.waitForDisk();
@@ -126,23 +127,20 @@ export class UploadStage {
     this.idleTimer.restart();
   }
 
-  private async prepareDirectory(item: TransferItem) {
+  private async openFile(item: TransferItem): Promise<OpenFile> {
     await this.directoriesCreated;
     this.assertItemOpen(item);
-    return this.files.prepareDirectory(item);
-  }
-
-  private openFile(item: TransferItem, directory: OpenFile['directory']): OpenFile {
+    await this.files.assertFreeSpace();
     this.assertItemOpen(item);
     if (item.status === 'queued') {
       if (this.incompleteItems.size >= MAX_INCOMPLETE_UPLOAD_COUNT)
         throw new Refusal('invalid_state');
       this.incompleteItems.add(item);
-      // The time that the disk took to open the directory does not count against the sender.
+      // The time that the disk took to answer does not count against the sender.
       this.idleTimer.restart();
       this.transfer.itemList.setProgress(item, 0);
     }
-    return this.files.openFile(item, directory);
+    return this.files.openFile(item);
   }
 
   private async commitFile(file: OpenFile): Promise<void> {

@@ -7,8 +7,9 @@ import type { SourceErrorCode } from '../protocol/schemas';
 import { Condition } from '../support/async';
 import { IdleTimer } from '../support/idleTimer';
 import type { ItemList, TransferItem } from '../transfer/itemList';
-import { type BodyPiece, readBodyPieces, type Upload } from './bodyPieces';
+import { readBodyPieces } from './bodyPieces';
 import type { RemoteSession } from './remoteSession';
+import type { BodyPiece, Upload } from './upload';
 
 export interface PipelineOptions {
   adapters: Pick<EngineAdapters, 'clock' | 'fileSource'>;

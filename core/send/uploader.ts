@@ -7,10 +7,10 @@ import type { StatusResponse } from '../protocol/schemas';
 import type { AbortScope } from '../support/abortScope';
 import { hasItemEnded, type ItemList } from '../transfer/itemList';
 import { applyItemReports } from '../transfer/itemReports';
-import type { Upload } from './bodyPieces';
 import type { OutgoingFile } from './payload';
 import type { RemoteSession } from './remoteSession';
 import { isNetworkError, type StatusPoller } from './statusPoller';
+import type { Upload } from './upload';
 import { BrokenBodyError, UploadPipeline } from './uploadPipeline';
 
 export interface UploaderOptions {

@@ -1,7 +1,8 @@
 import type { OutputDirectory } from './outputDirectory';
 
 export interface FileTarget {
-  directory: OutputDirectory;
+  /** Awaited by the writer, so that creating a directory does not hold up the network. */
+  directory: Promise<OutputDirectory>;
   /** The last segment of the path as it was sent. */
   segment: string;
   partName: string;
@@ -11,6 +12,8 @@ export interface FileTarget {
 export interface SavedFile {
   uri: string;
   name: string;
+  /** The path on disk of its directory, below the download directory. */
+  directoryPath: string;
 }
 
 /** Takes the bytes of one incoming file. Either `commit` or `abort` ends it. */

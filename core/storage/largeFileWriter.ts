@@ -20,10 +20,9 @@ export class LargeFileWriter implements FileWriter {
     private readonly backlog: DiskBacklog,
     private readonly target: FileTarget,
   ) {
-    this.part = storage.createPart({
-      directoryUri: target.directory.uri,
-      partName: target.partName,
-    });
+    this.part = target.directory.then(({ uri }) =>
+      storage.createPart({ directoryUri: uri, partName: target.partName }),
+    );
     this.lastWrite = this.trackWrite(this.part, 0);
   }
 
@@ -50,11 +49,13 @@ export class LargeFileWriter implements FileWriter {
   }
 
   private async renamePart(): Promise<SavedFile> {
-    const { directory, segment, modifiedAt } = this.target;
+    const { segment, modifiedAt } = this.target;
+    const directory = await this.target.directory;
     const name = directory.reserveFileName(segment);
     await this.lastWrite;
     const result = await (await this.part).commit({ name, modifiedAt });
-    return result.status === 'saved' ? result : this.renamePart();
+    if (result.status === 'nameTaken') return this.renamePart();
+    return { uri: result.uri, name: result.name, directoryPath: directory.savedPath };
   }
 
   private writeBufferedChunks(): void {

@@ -48,11 +48,12 @@ export class SessionStorage {
     return directory;
   }
 
-  createWriter(directory: OutputDirectory, file: OfferedFile): FileWriter {
+  createWriter(file: OfferedFile): FileWriter {
+    const { directoryPath, name } = splitPath(file.relativePath);
     this.partCount += 1;
     const target = {
-      directory,
-      segment: splitPath(file.relativePath).name,
+      directory: this.openDirectory(directoryPath),
+      segment: name,
       partName: `${this.partPrefix}${this.partCount}.part`,
       modifiedAt: file.modifiedAt === null ? null : Math.round(file.modifiedAt),
     };
@@ -63,7 +64,7 @@ export class SessionStorage {
 
   /** Drops the small files that still wait for the disk, so that a cancel acts at once. */
   cancelQueuedFiles(): void {
-    this.batcher.rejectQueuedFiles(new SidehopError('cancelled', 'The session was cancelled'));
+    this.batcher.close(new SidehopError('cancelled', 'The session was cancelled'));
   }
 
   /** Call only when no `.part` file remains: otherwise the next launch must look for them. */

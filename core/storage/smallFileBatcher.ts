@@ -13,18 +13,21 @@ interface QueuedFile {
 export class SmallFileBatcher {
   private readonly queuedFiles: QueuedFile[] = [];
   private runningBatchCount = 0;
+  private closeError: Error | null = null;
 
   constructor(private readonly storage: DownloadStorage) {}
 
   saveFile(file: SmallFile): Promise<SaveResult> {
+    if (this.closeError) return Promise.reject(this.closeError);
     return new Promise((resolve, reject) => {
       this.queuedFiles.push({ file, resolve, reject });
       this.startBatches();
     });
   }
 
-  /** Rejects the files whose batch has not started. */
-  rejectQueuedFiles(error: unknown): void {
+  /** Rejects the files whose batch has not started, and every later one. */
+  close(error: Error): void {
+    this.closeError = error;
     for (const { reject } of this.queuedFiles.splice(0)) reject(error);
   }
 

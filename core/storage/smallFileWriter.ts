@@ -28,7 +28,8 @@ export class SmallFileWriter implements FileWriter {
   }
 
   private async saveUnderFreeName(): Promise<SavedFile> {
-    const { directory, segment, partName, modifiedAt } = this.target;
+    const { segment, partName, modifiedAt } = this.target;
+    const directory = await this.target.directory;
     const result = await this.batcher.saveFile({
       directoryUri: directory.uri,
       partName,
@@ -39,6 +40,7 @@ export class SmallFileWriter implements FileWriter {
     if (result.status === 'failed') {
       throw new SidehopError(result.errorCode, `saveFiles failed with ${result.errorCode}`);
     }
-    return result.status === 'saved' ? result : this.saveUnderFreeName();
+    if (result.status === 'nameTaken') return this.saveUnderFreeName();
+    return { uri: result.uri, name: result.name, directoryPath: directory.savedPath };
   }
 }
