@@ -2,7 +2,7 @@ import type { TransferContext } from '../engine/context';
 import { getFileCategory } from '../history/category';
 import { MAX_SMALL_FILE_BYTES } from '../protocol/constants';
 import { SidehopError } from '../protocol/errors';
-import { joinPath, splitPath } from '../protocol/relativePath';
+import { joinPath } from '../protocol/relativePath';
 import { DiskBacklog } from '../storage/diskBacklog';
 import type { FileWriter, SavedFile } from '../storage/fileWriter';
 import type { OutputDirectory } from '../storage/outputDirectory';

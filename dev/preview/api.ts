@@ -24,5 +24,5 @@ export function getDeviceApiPath(
   resource: 'endpoint' | 'file' | 'upload' | 'wifi',
   query: Record<string, string> = {},
 ): string {
-  return `${DEVICE_LIST_PATH}/${deviceId}/${resource}?${new URLSearchParams(query)}`;
+  return `${DEVICE_LIST_PATH}/${deviceId}/${resource}?${new URLSearchParams(query).toString()}`;
 }
