@@ -48,6 +48,28 @@ describe('sanitizeName', () => {
     expect(sanitizeName(segment, platform)).toBe(expected);
   });
 
+  it.each([
+    ['macos', '.\u200c.', '._.'],
+    ['macos', '\u200d.', '_.'],
+    ['macos', '\u206a', '_'],
+    ['ios', '.. ', '.._'],
+    ['android', '..\u200b', '.._'],
+    ['android', '..\u00a0', '.._'],
+    ['android', '\u3000', '_'],
+  ])('on %s replaces what a volume may ignore in %j', (platform, segment, expected) => {
+    expect(sanitizeName(segment, platform)).toBe(expected);
+  });
+
+  it('keeps a joiner inside a visible name', () => {
+    expect(sanitizeName('👩\u200d💻 1.png', 'macos')).toBe('👩\u200d💻 1.png');
+  });
+
+  it('prefixes a name that shortening turns into a Windows device name', () => {
+    // 255 bytes, of which U+0958 doubles its 3 in NFC.
+    const segment = `con${' '.repeat(247)}x.\u0958`;
+    expect(sanitizeName(segment, 'windows')).toBe(`_con${' '.repeat(244)}.\u0915\u093c`);
+  });
+
   it('keeps any valid segment a valid segment', () => {
     const property = fc.property(
       segmentArbitrary,

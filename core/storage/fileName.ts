@@ -9,6 +9,12 @@ const BIDIRECTIONAL_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
 /** iOS drops a leading one on the way to native code, which would turn `\ufeff..` into `..`. */
 const BYTE_ORDER_MARKS = /\ufeff/g;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+/**
+ * HFS+ and Android's volumes ignore invisible characters when they compare names, and a provider
+ * may trim white space. Either could take a name that has only these and dots for `.` or `..`.
+ */
+const IGNORABLE_CHARACTERS = /[\s\p{Default_Ignorable_Code_Point}]/gu;
+const DIRECTORY_ALIASES = ['', '.', '..'];
 const FAT_FORBIDDEN_CHARACTERS = /[<>:"\\|?*]/g;
 const TRAILING_DOTS_AND_SPACES = /[. ]+$/;
 const WINDOWS_RESERVED_NAME = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[0-9¹²³]) *(\.|$)/i;
@@ -50,17 +56,24 @@ export function addDirectorySuffix(name: string, suffixNumber: number): string {
   return suffixNumber === 0 ? name : joinWithinLimit(name, ` (${suffixNumber})`);
 }
 
+function escapeDirectoryAlias(name: string): string {
+  const isAlias = DIRECTORY_ALIASES.includes(name.replace(IGNORABLE_CHARACTERS, ''));
+  return isAlias ? name.replace(IGNORABLE_CHARACTERS, '_') : name;
+}
+
 /** Makes one valid path segment legal on `platform`. */
 export function sanitizeName(segment: string, platform: DevicePlatform): string {
-  const name = segment
+  const normalizedName = segment
     .replace(SURROGATES, (match) => (match.length === 2 ? match : '_'))
     .replace(BIDIRECTIONAL_OVERRIDES, '_')
     .replace(BYTE_ORDER_MARKS, '_')
     .normalize('NFC');
-  if (platform === 'ios' || platform === 'macos') return shortenName(name);
+  // Shortened before the checks, because the cut can leave a name that they must catch.
+  const name = escapeDirectoryAlias(shortenName(normalizedName));
+  if (platform === 'ios' || platform === 'macos') return name;
 
-  const prefix = platform === 'windows' && WINDOWS_RESERVED_NAME.test(name) ? '_' : '';
-  return shortenName(prefix + name)
+  const isReserved = platform === 'windows' && WINDOWS_RESERVED_NAME.test(name);
+  return (isReserved ? shortenName(`_${name}`) : name)
     .replace(FAT_FORBIDDEN_CHARACTERS, '_')
     .replace(TRAILING_DOTS_AND_SPACES, (match) => '_'.repeat(match.length));
 }
