@@ -89,7 +89,10 @@ export type SourceErrorCode = z.infer<typeof cancelRequestSchema>['error'];
 // Responses
 
 export const emptyResponseSchema = z.object({});
-export const prepareResponseSchema = z.object({ sessionId: identifierSchema });
+export const prepareResponseSchema = z.object({
+  // It goes into a query, and `encodeURIComponent` throws on an unpaired surrogate.
+  sessionId: identifierSchema.refine((sessionId) => !/\p{Cs}/u.test(sessionId)),
+});
 export const verifyResponseSchema = z.object({
   skippedFileIds: z.array(identifierSchema).default([]),
 });

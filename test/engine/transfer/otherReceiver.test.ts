@@ -38,7 +38,7 @@ async function replaceReceiver({ receiver, clock }, framing, responsesByEndpoint
   await clock.advanceUntilSettled(receiver.engine.restartListener());
 }
 
-async function sendToOtherReceiver(framing, responsesByEndpoint = {}) {
+async function requestSession(framing, responsesByEndpoint) {
   const setup = await startDevicePair();
   const { sender, receiver } = setup;
   await replaceReceiver(setup, framing, {
@@ -51,6 +51,11 @@ async function sendToOtherReceiver(framing, responsesByEndpoint = {}) {
   });
   await selectFiles(sender, { 'a.txt': 'a' });
   await sender.engine.sendFiles(receiver.peer, true);
+  return sender;
+}
+
+async function sendToOtherReceiver(framing, responsesByEndpoint) {
+  const sender = await requestSession(framing, responsesByEndpoint);
   await enterPin(sender, '123456');
   return sender.waitForOutgoing('ended');
 }
@@ -90,6 +95,12 @@ describe('the sender, with another implementation of the receiver', () => {
       upload: [500, { error: 'write_failed' }],
     });
     expect(result).toMatchObject({ status: 'completed', failedCount: 0, errorCode: null });
+  });
+
+  it('refuses a sessionId that no URI can hold', async () => {
+    const sender = await requestSession(KEEP_ALIVE, { prepare: [202, { sessionId: '\ud800' }] });
+    const result = await sender.waitForOutgoing('ended');
+    expect(result).toMatchObject({ status: 'failed', errorCode: 'invalid_response' });
   });
 
   it('follows no redirect', async () => {
