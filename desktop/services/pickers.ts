@@ -7,7 +7,7 @@ import { nativeHost, type PickedItem } from '../host/nativeHost';
 // With the colon, the root of a drive, `E:\`, is sent as a directory named `E`.
 const SEPARATOR_PATTERN = Platform.OS === 'windows' ? /[\\/:]/ : /\//;
 
-export function createPickedSource({ path, kind }: PickedItem): PickedSource {
+function createPickedSource({ path, kind }: PickedItem): PickedSource {
   const name = path.split(SEPARATOR_PATTERN).filter(Boolean).at(-1) ?? path;
   return { uri: path, kind, name };
 }

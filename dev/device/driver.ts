@@ -1,14 +1,12 @@
 import { type ChildProcessByStdio, spawn } from 'node:child_process';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable, Writable } from 'node:stream';
 
 import type { Address, DevicePlatform } from '@sidehop/core';
 
+import { REPOSITORY_DIRECTORY } from '../repositoryDirectory';
 import { EventQueue } from './eventQueue';
 import type { DeviceCommand, DeviceEvent } from './messages';
-
-const REPOSITORY_DIRECTORY = join(import.meta.dirname, '../..');
 
 interface SpawnOptions {
   /** Absolute paths. */

@@ -1,9 +1,8 @@
 import { type ChildProcess, execFile, spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-const REPOSITORY_DIRECTORY = join(import.meta.dirname, '../..');
+import { REPOSITORY_DIRECTORY } from '../repositoryDirectory';
 
 /**
  * A network namespace with a mount namespace of its own. Neither has a name: they belong to a

@@ -4,14 +4,14 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import { build, type BuildOptions, type OnLoadResult, type Plugin } from 'esbuild';
 
+import { REPOSITORY_DIRECTORY } from '../repositoryDirectory';
+
 /** The content of each file of a page, by URL path. */
 export type BrowserBundle = Map<string, Uint8Array>;
 
 export type BundleMode = 'development' | 'production';
 
 export const PAGE_PATH = '/index.html';
-
-const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
 
 /** In development, this library file checks that the Babel plugin has processed it. */
 const WORKLETS_SELF_TEST_PATH = /react-native-worklets.lib.module.initializers\.js$/;
@@ -68,7 +68,7 @@ export async function buildBrowserBundle(
       'process.env.NODE_ENV': JSON.stringify(mode),
       global: 'globalThis',
     },
-    absWorkingDir: REPOSITORY_ROOT,
+    absWorkingDir: REPOSITORY_DIRECTORY,
     outdir: 'dist',
     write: false,
     bundle: true,

@@ -3,8 +3,9 @@ import path from 'node:path';
 
 import { expect } from 'vitest';
 
+import { MODIFIED_AT } from '../support/diskFiles';
 import { DeviceScreen } from './support/deviceScreen';
-import { createFiles, SOURCE_MODIFIED_AT } from './support/files';
+import { createFiles } from './support/files';
 import { it, openScreen } from './support/fixtures';
 import { completeTransfer, RECEIVER_ROW, sendRequest, sendSelection } from './support/steps';
 
@@ -60,7 +61,7 @@ it('sends three files and a folder between two fresh devices, side by side', asy
   await receiver.expectRole('button', /^Harbour\.mov, /);
   expect(receiver.hashDownloads()).toEqual(files.hashes);
   const receivedPath = path.join(receiver.device.defaultDownloadDirectory, 'Lisbon/tram.pdf');
-  expect(statSync(receivedPath).mtimeMs).toBe(SOURCE_MODIFIED_AT);
+  expect(statSync(receivedPath).mtimeMs).toBe(MODIFIED_AT);
 });
 
 it('starts with no received files and a fingerprint of 64 hex characters', async ({

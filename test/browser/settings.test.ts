@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
 
+import { hashFiles } from '../support/diskFiles';
 import { runEarlierTransfer } from './support/earlierTransfer';
-import { createFiles, hashFiles } from './support/files';
+import { createFiles } from './support/files';
 import { it, openScreen } from './support/fixtures';
 import { completeTransfer, sendRequest } from './support/steps';
 

@@ -1,5 +1,6 @@
 import { convertToBytes, convertToText, type DownloadStorage } from '@sidehop/core';
 
+import { MODIFIED_AT } from '../support/diskFiles';
 import { type CreateFixture, expectErrorCode, registerFixture } from './fixture';
 
 interface DownloadStorageFixture {
@@ -15,8 +16,6 @@ interface ProviderTraits {
   choosesOwnSuffix?: boolean;
   keepsModificationTime?: boolean;
 }
-
-const MODIFIED_AT = Date.UTC(2019, 5, 1, 10);
 
 export function describeDownloadStorageContract(
   name: string,

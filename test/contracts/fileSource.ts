@@ -1,5 +1,6 @@
 import { convertToBytes, convertToText, type FileSource, type SourceReader } from '@sidehop/core';
 
+import { MODIFIED_AT } from '../support/diskFiles';
 import { type CreateFixture, expectErrorCode, registerCleanup, registerFixture } from './fixture';
 
 /** Paths are relative, with `/` separators. Missing parent directories are created. */
@@ -12,8 +13,6 @@ interface FileSourceFixture {
   /** The URI that a picker returns for `path`. */
   getUri: (path: string) => string;
 }
-
-const MODIFIED_AT = Date.UTC(2019, 5, 1, 10);
 
 async function readToEnd(reader: SourceReader, bufferSize: number) {
   const texts = [];

@@ -1,16 +1,10 @@
 import { once } from 'node:events';
-import {
-  mkdirSync,
-  mkdtempSync,
-  readdirSync,
-  realpathSync,
-  rmSync,
-  utimesSync,
-  writeFileSync,
-} from 'node:fs';
+import { mkdirSync, mkdtempSync, realpathSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
-import { dirname, join, relative, sep } from 'node:path';
+import { dirname, join } from 'node:path';
+
+import { listFiles } from '../support/diskFiles';
 
 export const LOOPBACK_IP = '127.0.0.1';
 
@@ -38,13 +32,7 @@ export function createTemporaryDirectory() {
       return getPath(path);
     },
     deleteFile: (path: string) => rmSync(getPath(path)),
-    listFiles: (path = '') =>
-      readdirSync(getPath(path), { recursive: true, withFileTypes: true })
-        .filter((entry) => entry.isFile())
-        .map((entry) =>
-          relative(getPath(path), join(entry.parentPath, entry.name)).replaceAll(sep, '/'),
-        )
-        .sort(),
+    listFiles: (path = '') => listFiles(getPath(path)),
     dispose: () => rmSync(directory, { recursive: true, force: true }),
   };
 }

@@ -1,12 +1,12 @@
 import { exec } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { MIB } from '@sidehop/core';
 import { completeTransfer, requestTransfer, spawnDevice } from '@sidehop/dev/device/driver';
 import { createFileSecretStore } from '@sidehop/dev/device/fileSecretStore';
+import { REPOSITORY_DIRECTORY } from '@sidehop/dev/repositoryDirectory';
 import { expect, it } from 'vitest';
 
 import { registerCleanup, registerFixture } from '../contracts/fixture';
@@ -16,7 +16,6 @@ import { startReceiver } from './inProcessDevice';
 
 // The process uses the computer's real interfaces, so no test here makes it receive or scan.
 
-const REPOSITORY_DIRECTORY = join(import.meta.dirname, '../..');
 const files = registerFixture(createTemporaryDirectory);
 const closeAfterTest = registerCleanup();
 

@@ -3,19 +3,14 @@ import { access } from 'node:fs/promises';
 import path from 'node:path';
 
 import plist from '@expo/plist';
+import { REPOSITORY_DIRECTORY } from '@sidehop/dev/repositoryDirectory';
 import { describe, expect, it } from 'vitest';
 import xcode from 'xcode';
 
 import { readDesktopConfig } from './support/desktopCli';
-import {
-  ROOT_DIRECTORY,
-  listSourceFiles,
-  readJson,
-  readText,
-  runCommand,
-} from './support/repository';
+import { listSourceFiles, readJson, readText, runCommand } from './support/repository';
 
-const PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'desktop/macos');
+const PROJECT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'desktop/macos');
 
 const projectPath = path.join(PROJECT_DIRECTORY, 'Sidehop.xcodeproj/project.pbxproj');
 const { objects } = xcode.project(projectPath).parseSync().hash.project;

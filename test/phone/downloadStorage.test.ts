@@ -10,10 +10,10 @@ import { createPhoneDownloadStorage } from '../../mobile/adapters/phoneDownloadS
 import { pickDownloadDirectory } from '../../mobile/services/pickers';
 import { describeDownloadStorageContract } from '../contracts/downloadStorage';
 import { expectErrorCode } from '../contracts/fixture';
+import { listFiles } from '../support/diskFiles';
 import {
   createSharedDirectory,
   getSharedPath,
-  listFilePaths,
   phoneDisk,
   resetPhoneDisk,
   updateApp,
@@ -63,7 +63,7 @@ describe.each([defaultRoot, chosenRoot])('$name', ({ name, getDownloadDir, getPa
   describeDownloadStorageContract(name, () => ({
     downloadStorage: storage,
     downloadDir,
-    listFiles: () => listFilePaths(getPath()),
+    listFiles: () => listFiles(getPath()),
   }));
 
   it('writes a Buffer, which the native module refuses', async () => {

@@ -6,18 +6,13 @@ import { Platform } from 'react-native';
 import { createPhoneFileSource } from '../../mobile/adapters/phoneFileSource';
 import { pickPhotos } from '../../mobile/services/pickPhotos';
 import { expectErrorCode } from '../contracts/fixture';
-import {
-  getSharedPath,
-  listFilePaths,
-  phoneDisk,
-  resetPhoneDisk,
-  writeSharedFile,
-} from './native/phoneDisk';
+import { listFiles } from '../support/diskFiles';
+import { getSharedPath, phoneDisk, resetPhoneDisk, writeSharedFile } from './native/phoneDisk';
 import { choosePaths } from './native/pickers';
 
 let fileSource;
 
-const countCopies = () => listFilePaths(phoneDisk.containerPath).length;
+const countCopies = () => listFiles(phoneDisk.containerPath).length;
 
 /** Each photo's content is its name. */
 function pickNamedPhotos(names, onProgress = () => {}) {
@@ -56,7 +51,7 @@ it('leaves no copy after the sources are released', async () => {
   for (const { uri } of sources) await fileSource.releaseSource(uri);
 
   expect(countCopies()).toBe(0);
-  expect(listFilePaths(phoneDisk.sharedPath)).toEqual(['a.jpg', 'b.jpg']);
+  expect(listFiles(phoneDisk.sharedPath)).toEqual(['a.jpg', 'b.jpg']);
 });
 
 if (Platform.OS === 'ios') {

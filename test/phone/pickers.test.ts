@@ -6,9 +6,9 @@ import { Platform } from 'react-native';
 
 import { createPhoneFileSource } from '../../mobile/adapters/phoneFileSource';
 import { pickDirectories, pickDownloadDirectory, pickFiles } from '../../mobile/services/pickers';
+import { listFiles } from '../support/diskFiles';
 import {
   createSharedDirectory,
-  listFilePaths,
   phoneDisk,
   resetPhoneDisk,
   writeSharedFile,
@@ -35,7 +35,7 @@ it('lists a picked 6 GB video without copying it', async () => {
   const { files } = await createPhoneFileSource().listSource(source.uri);
 
   expect(files).toMatchObject([{ size: 6e9 }]);
-  expect(listFilePaths(phoneDisk.containerPath)).toEqual([]);
+  expect(listFiles(phoneDisk.containerPath)).toEqual([]);
 });
 
 it('returns a picked directory under its name', async () => {

@@ -9,7 +9,8 @@ import { Platform } from 'react-native';
 import { sidehopNative } from '../../mobile/modules/sidehop-native';
 import { registerCleanup, waitUntil } from '../contracts/fixture';
 import { LOOPBACK_IP } from '../contracts/nodeResources';
-import { getSharedPath, listFilePaths, phoneDisk } from './native/phoneDisk';
+import { listFiles } from '../support/diskFiles';
+import { getSharedPath, phoneDisk } from './native/phoneDisk';
 
 const closeAfterTest = registerCleanup();
 let phone;
@@ -51,7 +52,7 @@ async function sendSelection(sender, receiver) {
 
 function readDownloads({ downloadPath }) {
   const readText = (path) => fs.readFileSync(join(downloadPath, path), 'utf8');
-  return listFilePaths(downloadPath).map(readText).sort();
+  return listFiles(downloadPath).map(readText).sort();
 }
 
 it.each([
@@ -89,7 +90,7 @@ it('a phone that fills up midway tells both sides and keeps no .part file', asyn
     'insufficient_storage',
     'insufficient_storage',
   ]);
-  expect(listFilePaths(phone.downloadPath)).toEqual([]);
+  expect(listFiles(phone.downloadPath)).toEqual([]);
 });
 
 it('the phone creates its default download directory again after it was deleted', async () => {
@@ -135,7 +136,7 @@ if (Platform.OS === 'ios') {
 
     await sendSelection(computer, phone);
 
-    expect(listFilePaths(phone.downloadPath)).toEqual([expectedPath]);
+    expect(listFiles(phone.downloadPath)).toEqual([expectedPath]);
   });
 
   it('a file that is only in iCloud keeps its name', async () => {
@@ -144,6 +145,6 @@ if (Platform.OS === 'ios') {
 
     await sendSelection(computer, phone);
 
-    expect(listFilePaths(phone.downloadPath)).toEqual(['.photo.jpg.icloud', 'photo (1).jpg']);
+    expect(listFiles(phone.downloadPath)).toEqual(['.photo.jpg.icloud', 'photo (1).jpg']);
   });
 }

@@ -13,7 +13,8 @@ import { createPhoneTransport } from '../../mobile/adapters/phoneTransport';
 import { createCredentials } from '../contracts/credentials';
 import { expectErrorCode, registerCleanup, waitUntil } from '../contracts/fixture';
 import { findFreePort, LOOPBACK_IP } from '../contracts/nodeResources';
-import { listFilePaths, phoneDisk } from './native/phoneDisk';
+import { listFiles } from '../support/diskFiles';
+import { phoneDisk } from './native/phoneDisk';
 import { FakeTcpSocketClient, READ_WINDOW_BYTES } from './native/tcpSocketClient';
 import { fakeTcpSockets, tcpClients } from './native/tcpSockets';
 
@@ -65,13 +66,13 @@ describe('the keystore', () => {
   it('is deleted once the server listens', async () => {
     await startListener();
 
-    expect(listFilePaths(phoneDisk.containerPath)).toEqual([]);
+    expect(listFiles(phoneDisk.containerPath)).toEqual([]);
   });
 
   it('is deleted when listening fails', async () => {
     await expectErrorCode(startListener({ port: -1 }), 'listen_failed');
 
-    expect(listFilePaths(phoneDisk.containerPath)).toEqual([]);
+    expect(listFiles(phoneDisk.containerPath)).toEqual([]);
   });
 
   it('is deleted at launch if a crash left it', () => {
@@ -79,7 +80,7 @@ describe('the keystore', () => {
 
     createPhoneTransport();
 
-    expect(listFilePaths(phoneDisk.containerPath)).toEqual([]);
+    expect(listFiles(phoneDisk.containerPath)).toEqual([]);
   });
 });
 

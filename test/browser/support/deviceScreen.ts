@@ -2,8 +2,8 @@ import type { PreviewDevice } from '@sidehop/dev/preview/server/device';
 import type { Frame, Locator } from 'playwright-core';
 import { expect } from 'vitest';
 
+import { hashFiles } from '../../support/diskFiles';
 import { findSeriousViolations } from './accessibility';
-import { hashFiles } from './files';
 
 type Role = Parameters<Frame['getByRole']>[0];
 type Name = string | RegExp;

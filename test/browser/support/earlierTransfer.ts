@@ -5,13 +5,14 @@ import { transferSelection } from '@sidehop/dev/device/transferSelection';
 import type { PreviewDevice } from '@sidehop/dev/preview/server/device';
 import type { Preview } from '@sidehop/dev/preview/server/preview';
 
-import { createFiles, SOURCE_MODIFIED_AT, type FileContents } from './files';
+import { MODIFIED_AT } from '../../support/diskFiles';
+import { createFiles, type FileContents } from './files';
 
 async function addSources({ engine, uploadStore }: PreviewDevice, contents: FileContents) {
   const { getPath } = createFiles(contents);
   for (const name of Object.keys(contents)) {
     const uri = await uploadStore.saveEntry(
-      { sourceId: randomUUID(), kind: 'file', relativePath: name, modifiedAt: SOURCE_MODIFIED_AT },
+      { sourceId: randomUUID(), kind: 'file', relativePath: name, modifiedAt: MODIFIED_AT },
       createReadStream(getPath(name)),
     );
     await engine.addSources([{ uri, kind: 'file', name }]);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { spawnDevice } from '@sidehop/dev/device/driver';
 
-import { hashFiles, listFiles } from './files';
+import { hashFiles, listFiles } from '../../support/diskFiles';
 
 /** A headless device on a host of its own. Its directories outlive a restart. */
 export class LanDevice {

@@ -1,15 +1,12 @@
 import path from 'node:path';
 
-import {
-  ROOT_DIRECTORY,
-  createOutputDirectory,
-  getPackageDirectory,
-  runCommand,
-} from './repository';
+import { REPOSITORY_DIRECTORY } from '@sidehop/dev/repositoryDirectory';
+
+import { createOutputDirectory, getPackageDirectory, runCommand } from './repository';
 
 function runDesktopCli(args) {
   const cliPath = path.join(getPackageDirectory('react-native'), 'cli.js');
-  const cwd = path.join(ROOT_DIRECTORY, 'desktop');
+  const cwd = path.join(REPOSITORY_DIRECTORY, 'desktop');
   return runCommand(process.execPath, [cliPath, ...args], { cwd, env: { NODE_ENV: 'production' } });
 }
 

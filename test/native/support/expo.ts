@@ -1,15 +1,16 @@
 import { cp, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
+import { REPOSITORY_DIRECTORY } from '@sidehop/dev/repositoryDirectory';
+
 import {
-  ROOT_DIRECTORY,
   createOutputDirectory,
   getPackageDirectory,
   listSourceFiles,
   runCommand,
 } from './repository';
 
-const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
+const MOBILE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'mobile');
 
 /** No setting of the developer's shell or .env files reaches a check. */
 const EXPO_ENVIRONMENT = {
@@ -53,7 +54,7 @@ export async function embedAndroidBundle() {
 export async function prebuildApp(platform, env = {}) {
   const copyDirectory = await createOutputDirectory();
   for (const file of await listSourceFiles('.gitignore', 'package.json', 'mobile')) {
-    await cp(path.join(ROOT_DIRECTORY, file), path.join(copyDirectory, file));
+    await cp(path.join(REPOSITORY_DIRECTORY, file), path.join(copyDirectory, file));
   }
   await runCommand('git', ['init'], { cwd: copyDirectory });
   await runCommand('git', ['add', '.'], { cwd: copyDirectory });

@@ -4,9 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { REPOSITORY_DIRECTORY } from '@sidehop/dev/repositoryDirectory';
 import { afterAll } from 'vitest';
-
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
 
 const temporaryDirectories: string[] = [];
 
@@ -22,7 +21,7 @@ export async function createOutputDirectory() {
 }
 
 /** Resolves with the standard output. Rejects, with the standard error, on a non-zero exit code. */
-export async function runCommand(command, args, { cwd = ROOT_DIRECTORY, env = {} } = {}) {
+export async function runCommand(command, args, { cwd = REPOSITORY_DIRECTORY, env = {} } = {}) {
   const options = { cwd, env: { ...process.env, ...env }, maxBuffer: 2 ** 26 };
   return (await promisify(execFile)(command, args, options)).stdout;
 }
@@ -35,7 +34,7 @@ export async function listSourceFiles(...pathspecs) {
 
 /** A relative path starts at the repository root. */
 export function readText(...segments) {
-  return readFile(path.resolve(ROOT_DIRECTORY, ...segments), 'utf8');
+  return readFile(path.resolve(REPOSITORY_DIRECTORY, ...segments), 'utf8');
 }
 
 export async function readJson(...segments) {
@@ -43,7 +42,7 @@ export async function readJson(...segments) {
 }
 
 export function getPackageDirectory(packageName) {
-  return path.join(ROOT_DIRECTORY, 'node_modules', packageName);
+  return path.join(REPOSITORY_DIRECTORY, 'node_modules', packageName);
 }
 
 export async function listDependencies(workspace) {

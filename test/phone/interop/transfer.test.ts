@@ -1,12 +1,10 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { hash, randomBytes } from 'node:crypto';
 
 import { isEndedStatus, MIB } from '@sidehop/core';
 
 import { registerCleanup, waitUntil } from '../../contracts/fixture';
 import { LOOPBACK_IP } from '../../contracts/nodeResources';
-import { listFilePaths } from '../native/phoneDisk';
+import { hashFiles } from '../../support/diskFiles';
 import { fakeTcpSockets } from '../native/tcpSockets';
 import { startComputer, startPhone } from './devices';
 
@@ -19,6 +17,9 @@ const FILES = {
     Array.from({ length: 200 }, (_, index) => [`Trip/notes/${index}.txt`, randomBytes(index)]),
   ),
 };
+const EXPECTED_HASHES = Object.fromEntries(
+  Object.entries(FILES).map(([path, content]) => [path, hash('sha256', content)]),
+);
 
 const closeAfterTest = registerCleanup();
 const devices = {};
@@ -28,11 +29,6 @@ beforeEach(async () => {
   devices.phone = closeAfterTest(await startPhone());
   devices.computer = closeAfterTest(await startComputer());
 });
-
-function hashFiles(paths, readFile) {
-  const computeHash = (path) => createHash('sha256').update(readFile(path)).digest('hex');
-  return Object.fromEntries(paths.map((path) => [path, computeHash(path)]));
-}
 
 async function sendRequest(sender, receiver, peerOverrides = {}) {
   for (const [path, content] of Object.entries(FILES)) sender.writeFile(path, content);
@@ -70,10 +66,7 @@ describe.each([
 
     expect(await waitForEnd(sender, 'outgoingTransfer')).toMatchObject({ status: 'completed' });
     expect(await waitForEnd(receiver, 'incomingTransfer')).toMatchObject({ status: 'completed' });
-    const readDownload = (path) => readFileSync(join(receiver.downloadPath, path));
-    expect(hashFiles(listFilePaths(receiver.downloadPath), readDownload)).toEqual(
-      hashFiles(Object.keys(FILES), (path) => FILES[path]),
-    );
+    expect(hashFiles(receiver.downloadPath)).toEqual(EXPECTED_HASHES);
   });
 
   it("the receiver verifies the sender's signature", async () => {

@@ -1,8 +1,9 @@
 import fs from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { listFiles } from '../../support/diskFiles';
 import { assertPlainBytes, createCodedError } from './expoModules';
-import { listFilePaths, phoneDisk } from './phoneDisk';
+import { phoneDisk } from './phoneDisk';
 import { createEntry, platformFiles } from './platformFiles';
 
 const partByHandle = new Map<number, { directoryUri: string; path: string }>();
@@ -72,7 +73,7 @@ export const downloadFunctions = {
   saveFiles: (files, contents) => files.map((file, index) => saveFile(file, contents[index])),
   deleteParts(rootUri, partPrefix) {
     const rootPath = platformFiles.resolvePath(rootUri);
-    listFilePaths(rootPath)
+    listFiles(rootPath)
       .filter((path) => basename(path).startsWith(partPrefix) && path.endsWith('.part'))
       .forEach((path) => fs.rmSync(join(rootPath, path)));
   },

@@ -64,15 +64,6 @@ export function writeSharedFile(relativePath: string, content, modifiedAt = Date
   return path;
 }
 
-/** The relative paths of the files below `directoryPath`, sorted, with `/` separators. */
-export function listFilePaths(directoryPath: string) {
-  return fs
-    .readdirSync(directoryPath, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => getRelativePath(directoryPath, join(entry.parentPath, entry.name)))
-    .sort();
-}
-
 export function getRelativePath(directoryPath: string, path: string) {
   return relative(directoryPath, path).replaceAll('\\', '/');
 }

@@ -5,10 +5,9 @@ import { fileURLToPath } from 'node:url';
 
 import { Platform } from 'react-native';
 
+import { LOOPBACK_IP } from '../../contracts/nodeResources';
 import { emitDeviceEvent, stopDeviceEvents } from './deviceEvents';
 import { FakeTcpSocketClient } from './tcpSocketClient';
-
-const LOOPBACK_IP = '127.0.0.1';
 
 // Secure Transport, which the library uses on iOS, has no TLS 1.3.
 const maxVersion = Platform.OS === 'ios' ? 'TLSv1.2' : 'TLSv1.3';
