@@ -8,7 +8,7 @@ const PROBED_PREFIX_LENGTH = 24;
 /** The default port, and the ones that a receiver tries first when that one is taken. */
 const FALLBACK_PORTS = [DEFAULT_PORT, DEFAULT_PORT + 1, DEFAULT_PORT + 2];
 
-function formatAddress({ ip, port }: Address): string {
+function getAddressKey({ ip, port }: Address): string {
   return `${ip}:${port}`;
 }
 
@@ -28,7 +28,7 @@ function listNeighborIps(origins: Pick<NetworkInterface, 'ip' | 'prefixLength'>[
 }
 
 function selectLanAddresses(lanInterfaces: NetworkInterface[], addresses: Address[]): Address[] {
-  const uniqueAddresses = new Map(addresses.map((address) => [formatAddress(address), address]));
+  const uniqueAddresses = new Map(addresses.map((address) => [getAddressKey(address), address]));
   return [...uniqueAddresses.values()].filter(({ ip }) => findLanInterface(lanInterfaces, ip));
 }
 

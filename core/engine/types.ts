@@ -105,7 +105,7 @@ export interface ReceiveCommands {
   restartListener(): Promise<void>;
   /** The user chose Trust for a verified sender. */
   trustSender(transferId: string): Promise<void>;
-  /** Ticks or unticks a row of the `request` view: a file, or a directory with all it holds. */
+  /** Selects or deselects a row of the `request` view: a file, or a directory with all it holds. */
   setRowSelected(transferId: string, rowKey: string, isSelected: boolean): Promise<void>;
   setSkipExisting(transferId: string, isSkipping: boolean): Promise<void>;
   /**

@@ -84,10 +84,10 @@ export class ServerConnection implements RequestConnection {
   private async sendResponse(head: MessageHead, response: HttpResponse): Promise<void> {
     const isSkippable =
       (head.contentLength ?? Infinity) <= CHUNK_BYTES && !head.headers.has('expect');
-    const isBodyAbandoned = this.reader.hasUnreadBody() && !isSkippable;
-    const isLastResponse = !head.shouldKeepAlive || isBodyAbandoned;
+    const isBodyLeftUnread = this.reader.hasUnreadBody() && !isSkippable;
+    const isLastResponse = !head.shouldKeepAlive || isBodyLeftUnread;
     await this.responses.writeResponse(encodeResponse(response, isLastResponse));
-    await (isBodyAbandoned ? this.discardInput() : discardBody(this.reader));
+    await (isBodyLeftUnread ? this.discardInput() : discardBody(this.reader));
     if (isLastResponse) this.close();
   }
 

@@ -8,7 +8,7 @@ const GRACE_PERIOD_MS = 1000;
 interface Holder {
   connection: RequestConnection;
   byteCount: number;
-  /** Each byte moves it later, but a fast start earns no more than the grace period. */
+  /** Each byte extends this deadline, to at most `GRACE_PERIOD_MS` from now. */
   evictableAt: number;
 }
 
@@ -24,12 +24,12 @@ export class LargeBodySlot {
     if (this.holder && this.holder.connection !== connection) this.evictHolder(this.holder, time);
     const graceEndsAt = time + GRACE_PERIOD_MS;
     const holder = this.holder ?? { byteCount, evictableAt: graceEndsAt };
-    const earnedMs = (byteCount - holder.byteCount) / MIN_BYTES_PER_MS;
-    const evictableAt = Math.min(holder.evictableAt + earnedMs, graceEndsAt);
+    const extensionMs = (byteCount - holder.byteCount) / MIN_BYTES_PER_MS;
+    const evictableAt = Math.min(holder.evictableAt + extensionMs, graceEndsAt);
     this.holder = { connection, byteCount, evictableAt };
   }
 
-  /** The body is whole, and the time that its validation takes is not the holder's. */
+  /** The body is complete, so its connection cannot be evicted during validation. */
   preventEviction(connection: RequestConnection): void {
     if (this.holder?.connection === connection) this.holder.evictableAt = Infinity;
   }

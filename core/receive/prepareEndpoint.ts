@@ -33,7 +33,7 @@ export class PrepareEndpoint {
     const { sender: claim, offer, bodyLength } = await this.readBody(request);
     const unfinishedSession = this.registry.getUnfinishedSession();
     // Before the signature check: the challenge that a second sender signed has just been replaced.
-    if (unfinishedSession && !mayReplaceSession(claim, unfinishedSession))
+    if (unfinishedSession && !canReplaceSession(claim, unfinishedSession))
       throw new Refusal('busy');
     const isSenderVerified = this.verifySender(claim);
     await unfinishedSession?.cancelSession('peer');
@@ -80,7 +80,7 @@ export class PrepareEndpoint {
 }
 
 /** A signed request replaces its own sender's unfinished session, once its signature is checked. */
-function mayReplaceSession(claim: SenderClaim, session: ReceiveSession): boolean {
+function canReplaceSession(claim: SenderClaim, session: ReceiveSession): boolean {
   return (
     claim.signature !== undefined &&
     session.isSenderVerified &&

@@ -35,7 +35,7 @@ export class ReceiveSession {
   private readonly decisionTimer: Timer;
   private pinStage: PinStage | null = null;
   private uploadStage: UploadStage | null = null;
-  /** Built once: without a PIN, any client can make it huge and read it on many connections. */
+  /** Cached, because a client without the PIN can make it large and request it repeatedly. */
   private cancelRefusal: Refusal | null = null;
 
   constructor(
@@ -53,12 +53,12 @@ export class ReceiveSession {
     );
   }
 
-  /** Publishes the request. Without the look-up, which may fail, it offers no files to skip. */
+  /** Publishes the request. If the search for existing files fails, none is offered to skip. */
   showRequest(): void {
     const { createdAt } = this.transfer.fields;
     this.transfer.updateFields({ decisionExpiresAt: createdAt + DECISION_TIMEOUT_MS });
     this.selection.findExistingItems(this.context).then(
-      () => this.publisher.publishNow(),
+      () => this.publisher.publishState(),
       () => undefined,
     );
   }
@@ -81,13 +81,13 @@ export class ReceiveSession {
       throw new SidehopError('invalid_state', 'An unverified sender cannot be trusted');
     }
     await this.saveSender();
-    this.publisher.publishNow();
+    this.publisher.publishState();
   }
 
   changeSelection(applyChange: (selection: RequestSelection) => void): void {
     this.assertPending();
     applyChange(this.selection);
-    this.publisher.publishNow();
+    this.publisher.publishState();
   }
 
   async acceptRequest(): Promise<string> {
@@ -165,7 +165,7 @@ export class ReceiveSession {
     this.uploadStage?.recordRequest();
   }
 
-  /** Returns the ids of the files that the user unticked. */
+  /** Returns the ids of the files that the user deselected. */
   verifyPin(pin: string): string[] {
     this.assertNotWithdrawn();
     const pinStage = this.getPinStage();

@@ -65,7 +65,7 @@ export class SessionRegistry {
   dismissSession(): void {
     this.currentSession = null;
     this.forgetOldSessions();
-    this.publisher.publishNow();
+    this.publisher.publishState();
   }
 
   private handleEnd(entry: Entry): void {
@@ -82,9 +82,9 @@ export class SessionRegistry {
   private forgetOldSessions(): void {
     let newerByteCount = 0;
     this.entries = this.entries.filter((entry) => {
-      const isWithinBudget = newerByteCount < MAX_RETAINED_BYTES;
+      const isWithinLimit = newerByteCount < MAX_RETAINED_BYTES;
       newerByteCount += entry.byteCount;
-      return isWithinBudget && !this.hasExpired(entry);
+      return isWithinLimit && !this.hasExpired(entry);
     });
   }
 

@@ -10,7 +10,7 @@ export type ReceiverState =
 export interface IncomingTransferState extends TransferState {
   direction: 'receive';
   trust: TrustAssessment;
-  /** Every file in the request, unticked ones too. */
+  /** Every file in the request, deselected ones too. */
   offeredFileCount: number;
   /** Offered files that the download directory holds with the same path, size and date. */
   existingFileCount: number;

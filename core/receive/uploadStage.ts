@@ -181,7 +181,7 @@ export class UploadStage {
   }
 
   private recordFailure(item: TransferItem, errorCode: ErrorCode): void {
-    this.transfer.itemList.abandonItem(item, errorCode);
+    this.transfer.itemList.abortItem(item, errorCode);
     if (errorCode === 'insufficient_storage') void this.endSession(errorCode);
     this.releaseItem(item);
   }

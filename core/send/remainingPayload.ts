@@ -12,7 +12,7 @@ async function measureFile(fileSource: FileSource, file: OutgoingFile): Promise<
     : file;
 }
 
-/** What an ended transfer did not deliver. Files that the receiver unticked are not offered again. */
+/** What an ended transfer did not deliver, without the files that the receiver deselected. */
 export async function createRemainingPayload(
   fileSource: FileSource,
   payload: Payload,

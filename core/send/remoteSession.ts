@@ -38,7 +38,7 @@ export class RemoteSession {
     return this.client.sendRequest(exchange, STALL_TIMEOUT_MS);
   }
 
-  /** Resolves with the ids of the files that the receiver unticked. */
+  /** Resolves with the ids of the files that the receiver deselected. */
   async verifyPin(pin: string): Promise<string[]> {
     const exchange = {
       endpoint: '/verify',

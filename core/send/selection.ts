@@ -35,7 +35,7 @@ export class Selection {
       knownUris.add(source.uri);
       newEntries.push([source, this.addEntry(source.kind, source.name, [source.uri])]);
     }
-    this.publisher.publishNow();
+    this.publisher.publishState();
     for (const [source, entry] of newEntries) {
       if (this.entries.has(entry.row.id)) await this.measureEntry(entry, source);
     }
@@ -155,6 +155,6 @@ export class Selection {
 
   private recordChange(): void {
     this.revision += 1;
-    this.publisher.publishSoon();
+    this.publisher.schedulePublish();
   }
 }

@@ -151,6 +151,6 @@ export class SendSession {
 
   private setReconnecting(isReconnecting: boolean): void {
     this.isReconnecting = isReconnecting;
-    this.publisher.publishSoon();
+    this.publisher.schedulePublish();
   }
 }

@@ -65,7 +65,7 @@ export class Sender {
 
   dismissSession(): Promise<void> {
     this.currentSession = null;
-    this.publisher.publishNow();
+    this.publisher.publishState();
     return this.replaceLeases([]);
   }
 
@@ -82,7 +82,7 @@ export class Sender {
     const session = new SendSession(this.context, this.publisher, peer, payload);
     this.currentSession = session;
     void this.replaceLeases(payload.pickedUris);
-    this.publisher.publishNow();
+    this.publisher.publishState();
     this.runSession(session).catch(this.context.reportError);
   }
 

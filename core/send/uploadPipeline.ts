@@ -22,7 +22,7 @@ export interface PipelineOptions {
 }
 
 /** A source failed in the middle of its body, which only closing the connection can end. */
-export class BrokenBodyError extends Error {
+export class TruncatedBodyError extends Error {
   constructor(
     readonly item: TransferItem,
     readonly errorCode: SourceErrorCode,
@@ -101,11 +101,11 @@ export class UploadPipeline {
   }
 
   private async giveUpItem(item: TransferItem, errorCode: SourceErrorCode): Promise<void> {
-    if (item === this.lastStartedItem) throw new BrokenBodyError(item, errorCode);
+    if (item === this.lastStartedItem) throw new TruncatedBodyError(item, errorCode);
     await this.options.remoteSession.sendCancel({ fileId: item.id, error: errorCode });
     this.recordProgress();
     // An earlier connection may have delivered the whole file; then only `/status` can tell.
-    if (!this.options.isContinuation) this.options.itemList.abandonItem(item, errorCode);
+    if (!this.options.isContinuation) this.options.itemList.abortItem(item, errorCode);
   }
 
   private async readResponses(): Promise<never> {
@@ -120,7 +120,7 @@ export class UploadPipeline {
       } else {
         const refusal = parseRefusal(await connection.readBodyText(MAX_JSON_BODY_BYTES));
         if (refusal.code !== 'write_failed') throw refusal;
-        itemList.abandonItem(item, refusal.code);
+        itemList.abortItem(item, refusal.code);
       }
       this.unansweredItems.shift();
       this.responseCondition.notifyAll();

@@ -11,7 +11,7 @@ import type { OutgoingFile } from './payload';
 import type { RemoteSession } from './remoteSession';
 import { isNetworkError, type StatusPoller } from './statusPoller';
 import type { Upload } from './upload';
-import { BrokenBodyError, UploadPipeline } from './uploadPipeline';
+import { TruncatedBodyError, UploadPipeline } from './uploadPipeline';
 
 export interface UploaderOptions {
   adapters: Pick<EngineAdapters, 'clock' | 'fileSource'>;
@@ -93,7 +93,7 @@ export class Uploader {
     try {
       await scope.waitFor(pipeline.uploadFiles(this.listUploads())).finally(() => pipeline.close());
     } catch (error) {
-      if (!(error instanceof BrokenBodyError)) throw error;
+      if (!(error instanceof TruncatedBodyError)) throw error;
       await scope.waitFor(
         remoteSession.sendCancel({ fileId: error.item.id, error: error.errorCode }),
       );

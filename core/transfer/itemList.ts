@@ -58,7 +58,7 @@ export class ItemList {
   /** No item before this index has failed. */
   private firstFailedIndex = Infinity;
   /** The sizes of failed and cancelled items. */
-  private abandonedBytes = 0;
+  private abortedBytes = 0;
 
   constructor(
     offer: Offer,
@@ -81,7 +81,7 @@ export class ItemList {
     };
   }
 
-  /** Unticked items are not part of the session, and are not found. */
+  /** Deselected items are not part of the session, and are not found. */
   findItem(id: string): TransferItem | null {
     const item = this.itemsById.get(id);
     return item?.isSelected ? item : null;
@@ -101,7 +101,7 @@ export class ItemList {
   }
 
   getRemainingBytes(): number {
-    return this.totals.totalBytes - this.totals.sentBytes - this.abandonedBytes;
+    return this.totals.totalBytes - this.totals.sentBytes - this.abortedBytes;
   }
 
   getFirstErrorCode(): ErrorCode | null {
@@ -127,7 +127,7 @@ export class ItemList {
     this.recordChange();
   }
 
-  /** Like `completeItem` and `abandonItem`, ignores an item that has ended. */
+  /** Like `completeItem` and `abortItem`, ignores an item that has ended. */
   setProgress(
     item: TransferItem,
     receivedBytes: number,
@@ -143,9 +143,9 @@ export class ItemList {
   }
 
   /** The `errorCode` `cancelled` cancels the item, and any other fails it. */
-  abandonItem(item: TransferItem, errorCode: ErrorCode): void {
+  abortItem(item: TransferItem, errorCode: ErrorCode): void {
     if (hasItemEnded(item)) return;
-    this.abandonedBytes += item.size;
+    this.abortedBytes += item.size;
     if (errorCode === 'cancelled') {
       this.totals.cancelledCount += 1;
       return this.updateItem(item, 'cancelled', 0);
@@ -159,7 +159,7 @@ export class ItemList {
   /** Queues a failed item again. Has no effect on any other. */
   clearFailure(item: TransferItem): void {
     if (item.status !== 'failed') return;
-    this.abandonedBytes -= item.size;
+    this.abortedBytes -= item.size;
     this.totals.failedCount -= 1;
     item.errorCode = null;
     this.updateItem(item, 'queued', 0);

@@ -19,8 +19,8 @@ export function applyItemReports(itemList: ItemList, reports: ItemReport[]): voi
     // The sender's own record of a failure is provisional.
     if (hasItemEnded({ status })) itemList.clearFailure(item);
     if (status === 'done') itemList.completeItem(item);
-    else if (status === 'cancelled') itemList.abandonItem(item, 'cancelled');
-    else if (status === 'failed') itemList.abandonItem(item, error ?? 'write_failed');
+    else if (status === 'cancelled') itemList.abortItem(item, 'cancelled');
+    else if (status === 'failed') itemList.abortItem(item, error ?? 'write_failed');
     else itemList.setProgress(item, Math.min(receivedBytes, item.size), status);
   }
 }

@@ -2,9 +2,9 @@ import type { StateStore } from '../engine/stateStore';
 import type { EngineState } from '../engine/types';
 
 export interface StatePublisher {
-  publishNow(): void;
+  publishState(): void;
   /** Coalesced with other changes. */
-  publishSoon(): void;
+  schedulePublish(): void;
 }
 
 /** Publishes one field of the engine's state. */
@@ -13,11 +13,11 @@ export function createStatePublisher<Key extends keyof EngineState>(
   key: Key,
   computeValue: () => EngineState[Key],
 ): StatePublisher {
-  const publishSoon = () => store.scheduleUpdate(key, computeValue);
+  const schedulePublish = () => store.scheduleUpdate(key, computeValue);
   return {
-    publishSoon,
-    publishNow() {
-      publishSoon();
+    schedulePublish,
+    publishState() {
+      schedulePublish();
       store.flush();
     },
   };

@@ -38,7 +38,7 @@ export class Transfer {
     peer: Peer,
     offer: Offer,
   ) {
-    this.itemList = new ItemList(offer, () => publisher.publishSoon());
+    this.itemList = new ItemList(offer, () => publisher.schedulePublish());
     this.rows = new TransferRows(this.itemList);
     this.fields = {
       id: createUuid(adapters.cryptoProvider),
@@ -75,7 +75,7 @@ export class Transfer {
       throw new Error(`A session cannot change its status from ${status} to ${changes.status}`);
     }
     this.fields = { ...this.fields, ...changes };
-    this.publisher.publishNow();
+    this.publisher.publishState();
   }
 
   startTransferring(): void {
@@ -97,7 +97,7 @@ export class Transfer {
     this.speedRefreshTimer?.cancel();
     const isWithdrawn = errorCode === 'declined' || errorCode === 'expired';
     for (const item of this.itemList.getUnfinishedItems()) {
-      this.itemList.abandonItem(item, isWithdrawn ? 'cancelled' : (errorCode ?? 'connection_lost'));
+      this.itemList.abortItem(item, isWithdrawn ? 'cancelled' : (errorCode ?? 'connection_lost'));
     }
     const status = this.getEndedStatus(errorCode);
     this.updateFields({
@@ -135,7 +135,7 @@ export class Transfer {
   /** Without this, the last speed would stay on the screen while no byte moves. */
   private scheduleSpeedRefresh(): void {
     this.speedRefreshTimer = this.adapters.clock.startTimer(SPEED_REFRESH_INTERVAL_MS, () => {
-      this.publisher.publishSoon();
+      this.publisher.schedulePublish();
       this.scheduleSpeedRefresh();
     });
   }

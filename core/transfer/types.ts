@@ -22,7 +22,7 @@ export function isEndedStatus(status: SessionStatus): status is EndedStatus {
 export const ITEM_STATUSES = ['queued', 'active', 'done', 'failed', 'cancelled'] as const;
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
 
-/** Unticked files are in none of these. */
+/** Deselected files are in none of these. */
 export interface TransferTotals {
   fileCount: number;
   emptyDirectoryCount: number;
@@ -96,7 +96,7 @@ export interface DirectoryRow extends RowBase {
 export type TransferRow = FileRow | DirectoryRow;
 
 export type TransferView =
-  /** Every offered entry, unticked ones too: top-level files, then each directory and its files. */
+  /** Every offered entry, selected or not: top-level files, then each directory and its files. */
   | 'request'
   /** The session's files, in upload order. */
   | 'progress'

@@ -19,11 +19,11 @@ export class Link {
   private readonly parser = new HTTPParser(HTTPParser.REQUEST);
   private readonly requestPipe = new Pipe({
     isOpen: () => this.isOpen(),
-    carry: (bytes, deliver) => this.carryRequestBytes(bytes, deliver),
+    forwardBytes: (bytes, deliver) => this.forwardRequestBytes(bytes, deliver),
   });
   private readonly responsePipe = new Pipe({
     isOpen: () => this.isOpen(),
-    carry(bytes, deliver) {
+    forwardBytes(bytes, deliver) {
       deliver(bytes);
       return bytes.length;
     },
@@ -79,7 +79,7 @@ export class Link {
     };
   }
 
-  private carryRequestBytes(bytes: Uint8Array, deliver: (segment: Uint8Array) => void): number {
+  private forwardRequestBytes(bytes: Uint8Array, deliver: (segment: Uint8Array) => void): number {
     const { faults } = this.network;
     const segment = bytes.subarray(0, Math.max(faults.getBytesUntilNextFault(), 1));
     this.parser.execute(viewAsBuffer(segment));

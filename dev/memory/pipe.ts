@@ -8,7 +8,7 @@ const MAX_SEGMENT_BYTES = MIB / 16;
 export interface Route {
   isOpen(): boolean;
   /** Carries a non-empty prefix of `bytes`, usually by calling `deliver`, and returns its length. */
-  carry(bytes: Uint8Array, deliver: (segment: Uint8Array) => void): number;
+  forwardBytes(bytes: Uint8Array, deliver: (segment: Uint8Array) => void): number;
 }
 
 /** One direction of a connection, with TCP's send buffer and receive window. */
@@ -83,7 +83,7 @@ export class Pipe {
   private sendSegment(): void {
     const chunk = this.unsentChunks.shift();
     if (!chunk) return;
-    const byteCount = this.route.carry(chunk.subarray(0, MAX_SEGMENT_BYTES), (segment) =>
+    const byteCount = this.route.forwardBytes(chunk.subarray(0, MAX_SEGMENT_BYTES), (segment) =>
       this.readQueue.push(segment),
     );
     this.unsentByteCount -= byteCount;

@@ -6,18 +6,18 @@ import type { BatchFile } from './worker/saveFiles';
 
 // A worker allocates too little to collect garbage often, so it returns each buffer for reuse.
 // Weak references release the memory after a transfer.
-const spareBuffers: WeakRef<ArrayBuffer>[] = [];
+const bufferPool: WeakRef<ArrayBuffer>[] = [];
 
 export async function saveSmallFiles(smallFiles: SmallFile[]): Promise<SaveResult[]> {
   const buffer = acquireBuffer(countBytes(smallFiles.flatMap(({ chunks }) => chunks)));
   const files = copyIntoBuffer(smallFiles, new Uint8Array(buffer));
   const response = await runFileTask('saveFiles', { files, buffer }).catch(throwWriteError);
-  spareBuffers.push(new WeakRef(response.buffer));
+  bufferPool.push(new WeakRef(response.buffer));
   return response.results;
 }
 
 function acquireBuffer(byteCount: number): ArrayBuffer {
-  const buffer = spareBuffers.pop()?.deref();
+  const buffer = bufferPool.pop()?.deref();
   if (buffer && buffer.byteLength >= byteCount) return buffer;
   return new ArrayBuffer(Math.ceil(byteCount / MIB) * MIB);
 }

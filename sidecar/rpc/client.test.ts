@@ -108,14 +108,14 @@ it('reports an error that the engine raised before the connection opened', async
 });
 
 describe.each(['outgoingTransfer', 'incomingTransfer'])('%s after a restart', (key) => {
-  async function loseTransfer(transfer = RUNNING_TRANSFER) {
+  async function interruptTransfer(transfer = RUNNING_TRANSFER) {
     const link = await connectToSidecar({ [key]: transfer });
     await restartSidecar(link);
     return link;
   }
 
   it('is failed if it was unfinished', async () => {
-    const { state } = await loseTransfer();
+    const { state } = await interruptTransfer();
 
     expect(state[key]).toMatchObject({
       status: 'failed',
@@ -126,13 +126,13 @@ describe.each(['outgoingTransfer', 'incomingTransfer'])('%s after a restart', (k
   });
 
   it('is removed if it had ended', async () => {
-    const { state } = await loseTransfer({ ...RUNNING_TRANSFER, status: 'completed' });
+    const { state } = await interruptTransfer({ ...RUNNING_TRANSFER, status: 'completed' });
 
     expect(state[key]).toBeNull();
   });
 
   it('stays failed through a second restart', async () => {
-    const link = await loseTransfer();
+    const link = await interruptTransfer();
 
     await restartSidecar(link);
 
@@ -140,7 +140,7 @@ describe.each(['outgoingTransfer', 'incomingTransfer'])('%s after a restart', (k
   });
 
   it('is removed by dismissTransfer', async () => {
-    const { remoteEngine, state } = await loseTransfer();
+    const { remoteEngine, state } = await interruptTransfer();
 
     await remoteEngine.dismissTransfer(RUNNING_TRANSFER.id);
 

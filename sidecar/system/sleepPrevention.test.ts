@@ -6,18 +6,18 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { acquireWakeLock, preventSleepDuringTransfers } from './sleepPrevention';
 
-const outgoing = (status) => ({ outgoingTransfer: { status } });
-const incoming = (status) => ({ incomingTransfer: { status } });
+const setOutgoing = (status) => ({ outgoingTransfer: { status } });
+const setIncoming = (status) => ({ incomingTransfer: { status } });
 
 it.each([
   [0, 'no transfer exists', []],
-  [0, 'a request awaits a decision', [incoming('pending')]],
-  [1, 'a transfer makes progress', [outgoing('awaitingPin'), outgoing('transferring')]],
-  [0, 'the transfer has ended', [incoming('transferring'), incoming('failed')]],
+  [0, 'a request awaits a decision', [setIncoming('pending')]],
+  [1, 'a transfer makes progress', [setOutgoing('awaitingPin'), setOutgoing('transferring')]],
+  [0, 'the transfer has ended', [setIncoming('transferring'), setIncoming('failed')]],
   [
     1,
     'one of two has ended',
-    [outgoing('transferring'), incoming('locked'), outgoing('completed')],
+    [setOutgoing('transferring'), setIncoming('locked'), setOutgoing('completed')],
   ],
 ])('holds %d wake locks when %s', (expectedCount, _description, stateChanges) => {
   const engine = createFakeEngine();

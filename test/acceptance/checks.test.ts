@@ -1,4 +1,4 @@
-// The product's twelve acceptance checks, on the engine. test/browser/ checks their screens.
+// The product's acceptance tests, on the engine. test/browser/ checks their screens.
 
 import { assessTrust, MIB } from '@sidehop/core';
 import { describe, expect, it } from 'vitest';

@@ -15,7 +15,7 @@ async function showReceivedFiles(preview, receiver, contents) {
   await receiver.openTab('Received Files');
 }
 
-it('receives only the files that stay ticked', async ({ sender, receiver }) => {
+it('receives only the files that stay selected', async ({ sender, receiver }) => {
   await sendRequest(sender, receiver, FILES);
 
   await receiver.press(/^backup\.zip, /, 'checkbox');

@@ -56,7 +56,7 @@ describe('receive mode', () => {
     expect(announcements).toHaveLength(1);
   });
 
-  it('announces once a group that refused to be joined accepts', async () => {
+  it('announces after a failed joinGroup succeeds on a retry', async () => {
     const { network, clock, startDevice } = createTestNetwork();
     const device = await startDevice();
     const announcements = await captureAnnouncements(network);

@@ -56,7 +56,7 @@ async function runTransfer(sender, receiver, { sizes, faultName, faultAtPercent 
   return { ...result, sourceHashes };
 }
 
-function expectNothingLost(receiver, { outgoing, incoming, sourceHashes }, { faultName }) {
+function expectNoDataLoss(receiver, { outgoing, incoming, sourceHashes }, { faultName }) {
   expect(readFileSync(receiver.getDownloadPath('soak/00'), 'utf8')).toBe('existing');
   rmSync(receiver.getDownloadPath('soak/00'));
   const savedHashes = receiver.hashDownloads();
@@ -97,7 +97,7 @@ it(
     const plans = fc.sample(planArbitrary, { seed: SEED, numRuns: TRANSFER_COUNT, unbiased: true });
     for (const [index, plan] of plans.entries()) {
       try {
-        expectNothingLost(receiver, await runTransfer(sender, receiver, plan), plan);
+        expectNoDataLoss(receiver, await runTransfer(sender, receiver, plan), plan);
       } catch (cause) {
         throw new Error(`Transfer ${index} failed: ${JSON.stringify(plan)}`, { cause });
       }

@@ -17,7 +17,7 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 
-/** A covered screen stays mounted, so its controls, loops and sheets must rest. */
+/** A covered screen stays mounted, so its controls, animations and sheets must be suspended. */
 function FocusScope({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   return (

@@ -13,18 +13,18 @@ import { OVERLAY_EXIT_MS, OverlayOpenContext } from './Portal';
 
 const SPRING_CONFIG = { mass: 1, stiffness: 320, damping: 33, overshootClamping: true };
 const EXIT_CONFIG = { duration: OVERLAY_EXIT_MS, easing: Easing.out(Easing.quad) };
-const CENTERED_TRAVEL = 32;
+const CENTERED_SLIDE_DISTANCE = 32;
 const MIN_CLOSE_DISTANCE = 120;
 const MIN_CLOSE_VELOCITY = 800;
 
 export function useSheetMotion(onClose: () => void) {
   const { isWide, height } = useLayout();
   const isCovered = useIsInert();
-  // Centred cards of different heights stack badly, so a covered one steps aside.
+  // A covered card is hidden, because it would show around a smaller one above it.
   const isVisible = useContext(OverlayOpenContext) && !(isWide && isCovered);
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
-  const travel = isWide ? CENTERED_TRAVEL : height;
+  const slideDistance = isWide ? CENTERED_SLIDE_DISTANCE : height;
 
   useEffect(() => {
     progress.set(isVisible ? withSpring(1, SPRING_CONFIG) : withTiming(0, EXIT_CONFIG));
@@ -33,11 +33,11 @@ export function useSheetMotion(onClose: () => void) {
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
     opacity: isWide ? progress.get() : 1,
-    transform: [{ translateY: (1 - progress.get()) * travel + dragOffset.get() }],
+    transform: [{ translateY: (1 - progress.get()) * slideDistance + dragOffset.get() }],
   }));
 
   function endDrag(distance: number, velocity: number) {
-    // Always returns, because `onClose` may ask a question and leave the sheet open.
+    // Always springs back, because `onClose` may ask for confirmation and keep the sheet open.
     dragOffset.set(withSpring(0, SPRING_CONFIG));
     if (distance > MIN_CLOSE_DISTANCE || velocity > MIN_CLOSE_VELOCITY) onClose();
   }

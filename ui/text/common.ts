@@ -1,6 +1,6 @@
 import type { DevicePlatform } from '@sidehop/core';
 
-import { pluralize } from './plural';
+import { formatPlural } from './plural';
 
 export const common = {
   appName: 'Sidehop',
@@ -11,8 +11,8 @@ export const common = {
   retry: 'Retry',
   openSettings: 'Open Settings',
   trusted: 'Trusted',
-  fileCount: (count: number) => pluralize(count, { one: '# file', other: '# files' }),
-  directoryCount: (count: number) => pluralize(count, { one: '# folder', other: '# folders' }),
+  fileCount: (count: number) => formatPlural(count, { one: '# file', other: '# files' }),
+  directoryCount: (count: number) => formatPlural(count, { one: '# folder', other: '# folders' }),
   emptyDirectory: 'Empty folder',
   partOfTotal: (part: string, total: string) => `${part} of ${total}`,
   expiresIn: (time: string) => `Expires in ${time}`,

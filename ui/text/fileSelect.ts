@@ -1,6 +1,6 @@
 import { MAX_ENTRY_COUNT, MAX_TEXT_BYTES } from '@sidehop/core';
 
-import { formatCount, pluralize } from './plural';
+import { formatCount, formatPlural } from './plural';
 
 export const fileSelect = {
   title: (name: string) => `Send to ${name}`,
@@ -10,7 +10,7 @@ export const fileSelect = {
   text: { title: 'Text', subtitle: 'Note or link' },
   emptyHint: 'Choose what to send. You can mix files, folders, photos and text.',
   dropHint: 'Choose what to send, or drop files and folders here.',
-  itemCount: (count: number) => pluralize(count, { one: '# item', other: '# items' }),
+  itemCount: (count: number) => formatPlural(count, { one: '# item', other: '# items' }),
   measuring: 'Measuring…',
   sizeSoFar: (size: string) => `${size} so far`,
   notSendable: (reason: string) => `${reason}, so it won’t be sent`,
@@ -26,19 +26,19 @@ export const fileSelect = {
   photosNeedStorage:
     'Photos are copied while they’re being sent. Choose fewer at a time, or free up space on this device.',
   photosLeftOut: (count: number) =>
-    pluralize(count, {
+    formatPlural(count, {
       one: '# photo was left out because its original isn’t available. Download it to this device, then choose it again.',
       other:
         '# photos were left out because their originals aren’t available. Download them to this device, then choose them again.',
     }),
   linksLeftOut: (count: number) =>
-    pluralize(count, {
+    formatPlural(count, {
       one: '# link or special file is left out. To send what it points to, choose that directly.',
       other:
         '# links or special files are left out. To send what they point to, choose that directly.',
     }),
   unreadableLeftOut: (count: number) =>
-    pluralize(count, {
+    formatPlural(count, {
       one: '# item inside a folder couldn’t be read and is left out. Check its permissions.',
       other: '# items inside folders couldn’t be read and are left out. Check their permissions.',
     }),

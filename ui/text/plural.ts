@@ -4,6 +4,6 @@ export function formatCount(count: number): string {
 }
 
 /** Replaces `#` with `count`. Hermes has no `Intl.PluralRules`, so the English rule is written out. */
-export function pluralize(count: number, forms: { one: string; other: string }): string {
+export function formatPlural(count: number, forms: { one: string; other: string }): string {
   return (count === 1 ? forms.one : forms.other).replace('#', formatCount(count));
 }

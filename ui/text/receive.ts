@@ -1,4 +1,4 @@
-import { formatCount, pluralize } from './plural';
+import { formatCount, formatPlural } from './plural';
 
 export const receive = {
   toggle: 'Ready to receive',
@@ -44,7 +44,7 @@ export const receive = {
     digitsLabel: (digits: string) => `PIN ${digits}`,
     remainingTime: 'Time left on the PIN',
     wrongAttempt: (count: number) =>
-      `Wrong PIN entered. ${pluralize(count, { one: '# attempt', other: '# attempts' })} left.`,
+      `Wrong PIN entered. ${formatPlural(count, { one: '# attempt', other: '# attempts' })} left.`,
     outgoingPrompt: (name: string) => `To send your files, enter the PIN from ${name}.`,
     lockedSubtitle: (name: string) => `${name} has to wait, or you can cancel.`,
     lockedFor: (time: string) => `Next try in ${time}`,

@@ -1,6 +1,6 @@
 import type { FileCategory } from '@sidehop/core';
 
-import { formatCount, pluralize } from './plural';
+import { formatCount, formatPlural } from './plural';
 
 export const receivedFiles = {
   filterLabel: 'Kind of file',
@@ -55,7 +55,7 @@ export const receivedFiles = {
   shareLimit: (count: number) => `You can share up to ${formatCount(count)} files at a time`,
   missing: 'Moved or deleted',
   missingMessage: (count: number) =>
-    pluralize(count, {
+    formatPlural(count, {
       one: 'It’s no longer where Sidehop saved it. Look for it in your file manager, or remove it from the list.',
       other:
         'They’re no longer where Sidehop saved them. Look for them in your file manager, or remove them from the list.',
@@ -65,12 +65,13 @@ export const receivedFiles = {
     message: 'Install an app for this kind of file, or share it to one that you have.',
   },
   deleteTitle: (count: number) =>
-    pluralize(count, { one: 'Delete this file?', other: 'Delete # files?' }),
+    formatPlural(count, { one: 'Delete this file?', other: 'Delete # files?' }),
   deleteMessage: (subject: string) =>
     `${subject} will be deleted from this device. This can’t be undone.`,
-  deleted: (count: number) => pluralize(count, { one: 'File deleted', other: '# files deleted' }),
+  deleted: (count: number) =>
+    formatPlural(count, { one: 'File deleted', other: '# files deleted' }),
   removed: (count: number) =>
-    pluralize(count, { one: 'Removed from the list', other: '# files removed from the list' }),
+    formatPlural(count, { one: 'Removed from the list', other: '# files removed from the list' }),
   receivedText: {
     title: (name: string) => `Text from ${name}`,
     open: 'Open',

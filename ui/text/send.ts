@@ -1,12 +1,12 @@
 import type { ReconnectionState } from '@sidehop/core';
 
-import { pluralize } from './plural';
+import { formatPlural } from './plural';
 
 export const send = {
   scanning: 'Looking for devices',
   timeLeft: (time: string) => `${time} left`,
   foundCount: (count: number) =>
-    pluralize(count, { one: '# device found', other: '# devices found' }),
+    formatPlural(count, { one: '# device found', other: '# devices found' }),
   rescan: 'Rescan',
   recent: 'Recent',
   nearby: 'Nearby',

@@ -1,4 +1,4 @@
-import { pluralize } from './plural';
+import { formatPlural } from './plural';
 
 export const transfer = {
   connectingMessage: 'Sending your request…',
@@ -9,7 +9,7 @@ export const transfer = {
   pinLabel: 'PIN',
   checkingPin: 'Checking…',
   wrongPin: (attemptCount: number) =>
-    pluralize(attemptCount, {
+    formatPlural(attemptCount, {
       one: 'Wrong PIN. # attempt left.',
       other: 'Wrong PIN. # attempts left.',
     }),

@@ -21,7 +21,7 @@ export function rejectWith(code: ErrorCode): () => Promise<never> {
 }
 
 /** A command or a service that is still in progress. */
-export function neverSettle(): Promise<never> {
+export function createPendingPromise(): Promise<never> {
   return new Promise(() => undefined);
 }
 

@@ -1,6 +1,6 @@
 import { MAX_TEXT_BYTES, type EngineState, type Peer, type SelectionEntry } from '@sidehop/core';
 
-import { neverSettle, rejectWith } from '../engine/scriptedEngine';
+import { createPendingPromise, rejectWith } from '../engine/scriptedEngine';
 import { createPermissions } from '../platformServices';
 import {
   createDiscoveredDevice,
@@ -85,7 +85,7 @@ export const FILE_SELECT_STATES = {
     services: {
       pickPhotos(onProgress) {
         onProgress({ preparedCount: 1240, totalCount: 2000 });
-        return neverSettle();
+        return createPendingPromise();
       },
     },
   },

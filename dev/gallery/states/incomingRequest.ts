@@ -52,8 +52,8 @@ function createPinState(overrides: Partial<IncomingTransferState>): GalleryState
 
 const PARTLY_SELECTED_ROWS = REQUEST_ROWS.map((row): TransferRow => {
   if (row.kind === 'directory') return { ...row, selectionStatus: 'mixed' };
-  const isUnticked = ['Harbour timelapse.mov', 'IMG_2041.heic'].includes(row.name);
-  return isUnticked ? { ...row, selectionStatus: 'unselected' } : row;
+  const isDeselected = ['Harbour timelapse.mov', 'IMG_2041.heic'].includes(row.name);
+  return isDeselected ? { ...row, selectionStatus: 'unselected' } : row;
 });
 
 const PREVIOUS_OFFICE_PC = createKnownDevice(OFFICE_PC, { fingerprint: WORK_IPHONE.fingerprint });

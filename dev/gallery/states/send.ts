@@ -1,6 +1,6 @@
 import type { EngineState } from '@sidehop/core';
 
-import { neverSettle, rejectWith } from '../engine/scriptedEngine';
+import { createPendingPromise, rejectWith } from '../engine/scriptedEngine';
 import { createPermissions } from '../platformServices';
 import {
   createDiscoveredDevice,
@@ -51,7 +51,7 @@ export const SEND_STATES = {
       ...SCANNING_STATE,
       reconnection: { fingerprint: STUDIO_MACBOOK.fingerprint, stage: 'targetedProbe' },
     },
-    commands: () => ({ reconnectDevice: neverSettle }),
+    commands: () => ({ reconnectDevice: createPendingPromise }),
     steps: RECONNECT_STEPS,
   },
   'send-unreachable': {

@@ -8,7 +8,7 @@ import { ReceiverModel } from './receiverModel';
 
 const FILE_IDS = ['0', '1', '2'];
 
-async function expectAnswer(response, expected) {
+async function expectResponse(response, expected) {
   const { body } = await response;
   expect(body.error ?? body.status).toBe(expected);
 }
@@ -30,20 +30,23 @@ const STEPS = {
   },
   async submitWrongPins({ client, sessionId, pin }, model, { attemptCount }) {
     for (let index = 0; index < attemptCount; index += 1) {
-      await expectAnswer(client.verifyPin(sessionId, createWrongPin(pin)), model.verifyPin(false));
+      await expectResponse(
+        client.verifyPin(sessionId, createWrongPin(pin)),
+        model.verifyPin(false),
+      );
     }
   },
   submitPin: ({ client, sessionId, pin }, model) =>
-    expectAnswer(client.verifyPin(sessionId, pin), model.verifyPin(true)),
+    expectResponse(client.verifyPin(sessionId, pin), model.verifyPin(true)),
   getStatus: ({ client, sessionId }, model) =>
-    expectAnswer(client.getStatus(sessionId), model.getStatus()),
+    expectResponse(client.getStatus(sessionId), model.getStatus()),
   uploadFile: ({ client, sessionId }, model, { fileId, body }) =>
-    expectAnswer(
+    expectResponse(
       client.uploadFile(sessionId, fileId, body),
       model.uploadFile(fileId, body.length === 5),
     ),
   cancelSession: ({ client, sessionId }, model) =>
-    expectAnswer(client.sendRequest('POST', 'cancel', { sessionId }), model.cancelSession()),
+    expectResponse(client.sendRequest('POST', 'cancel', { sessionId }), model.cancelSession()),
 };
 
 function createStepOption(name, weight, fields = {}) {

@@ -23,9 +23,9 @@ async function showRequest() {
   const { id } = await sendRequest(sender, receiver, FILES);
   const findRow = async (name) =>
     (await receiver.listTransferRows(id, 'request')).find((row) => row.name === name);
-  const untickRow = async (name) =>
+  const deselectRow = async (name) =>
     receiver.engine.setRowSelected(id, (await findRow(name)).key, false);
-  return { sender, receiver, id, findRow, untickRow };
+  return { sender, receiver, id, findRow, deselectRow };
 }
 
 describe('the request view', () => {
@@ -45,9 +45,9 @@ describe('the request view', () => {
     ]);
   });
 
-  it('takes an unticked directory out of the totals', async () => {
-    const { receiver, untickRow } = await showRequest();
-    await untickRow('Trip');
+  it('takes an deselected directory out of the totals', async () => {
+    const { receiver, deselectRow } = await showRequest();
+    await deselectRow('Trip');
     expect(receiver.state.incomingTransfer).toMatchObject({
       fileCount: 2,
       totalBytes: 24,
@@ -55,15 +55,15 @@ describe('the request view', () => {
     });
   });
 
-  it('shows a directory with an unticked file as mixed', async () => {
-    const { findRow, untickRow } = await showRequest();
-    await untickRow('a.jpg');
+  it('shows a directory with an deselected file as mixed', async () => {
+    const { findRow, deselectRow } = await showRequest();
+    await deselectRow('a.jpg');
     expect((await findRow('Trip')).selectionStatus).toBe('mixed');
   });
 
-  it('completes on both sides without the unticked files', async () => {
-    const { sender, receiver, untickRow } = await showRequest();
-    await untickRow('Trip');
+  it('completes on both sides without the deselected files', async () => {
+    const { sender, receiver, deselectRow } = await showRequest();
+    await deselectRow('Trip');
     await enterPin(sender, await acceptRequest(receiver));
     const expected = { status: 'completed', fileCount: 2, doneCount: 2 };
     expect(await waitForTransferEnd(sender, receiver)).toMatchObject({
@@ -73,9 +73,9 @@ describe('the request view', () => {
     expect(receiver.listDownloads()).toEqual(['Trip 2/d.jpg', 'notes.txt']);
   });
 
-  it('cannot be accepted with nothing ticked', async () => {
-    const { receiver, untickRow } = await showRequest();
-    for (const name of ['Trip', 'Trip 2', 'notes.txt']) await untickRow(name);
+  it('cannot be accepted with nothing selected', async () => {
+    const { receiver, deselectRow } = await showRequest();
+    for (const name of ['Trip', 'Trip 2', 'notes.txt']) await deselectRow(name);
     await expect(acceptRequest(receiver)).rejects.toMatchObject({ code: 'invalid_state' });
   });
 });
@@ -102,7 +102,7 @@ describe('files that the receiver already has', () => {
     });
   });
 
-  it('are unticked by setSkipExisting', async () => {
+  it('are deselected by setSkipExisting', async () => {
     const { receiver, id } = await offerExistingFiles();
     await receiver.engine.setSkipExisting(id, true);
     const rows = await receiver.listTransferRows(id, 'request');

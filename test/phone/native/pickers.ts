@@ -72,7 +72,7 @@ export const fakeDocumentPicker = {
   },
 };
 
-function keepsEncoding(options) {
+function isEncodingPreserved(options) {
   const { quality, allowsEditing, preferredAssetRepresentationMode, videoExportPreset } = options;
   const isCurrent = preferredAssetRepresentationMode === 'current';
   return quality === 1 && !allowsEditing && isCurrent && !videoExportPreset;
@@ -82,7 +82,7 @@ function exportAsset(path: string, options) {
   phoneDisk.freeBytes -= fs.statSync(path).size;
   if (phoneDisk.freeBytes < 0) throw createCodedError('ERR_STORAGE_FULL');
   const uri = copyToCache('ImagePicker', path);
-  if (!keepsEncoding(options)) fs.writeFileSync(fileURLToPath(uri), 're-encoded');
+  if (!isEncodingPreserved(options)) fs.writeFileSync(fileURLToPath(uri), 're-encoded');
   // The library inspects a video after it has copied it, so a failed item can leave a copy.
   return phoneDisk.unreadablePaths.has(path) ? [] : [{ uri, fileName: basename(path) }];
 }

@@ -128,7 +128,7 @@ describe('Incoming Request', () => {
     expect(engine.setRowSelected).toHaveBeenCalledWith(TRANSFER_ID, name, isSelected);
   });
 
-  test('the total counts only ticked files', async () => {
+  test('the total counts only selected files', async () => {
     await renderApp(STATES['request-selection']);
 
     expect(screen.getByText('216 files offered')).toBeOnTheScreen();
@@ -143,7 +143,7 @@ describe('Incoming Request', () => {
     expect(engine.setSkipExisting).toHaveBeenCalledWith(TRANSFER_ID, true);
   });
 
-  test('Accept is disabled when nothing is ticked', async () => {
+  test('Accept is disabled when nothing is selected', async () => {
     await renderApp(createRequestState({ fileCount: 0, offeredFileCount: 216, totalBytes: 0 }));
 
     expect(queryAcceptButton()).toBeDisabled();

@@ -70,7 +70,7 @@ function FileListHeading({ transfer }: { transfer: IncomingTransferState }) {
 
 export function RequestHeader({ transfer, senderName }: RequestProps) {
   const { peer, trust, totalBytes, existingFileCount } = transfer;
-  // In a low window the picture goes and the badge shares a line, so that the first files show.
+  // A short window gets no artwork and an inline badge, so that the first files are visible.
   const { isShort } = useLayout();
   const badge = <TrustBadge trust={trust} />;
   return (

@@ -27,22 +27,22 @@ export function AddressSheet({ onFound, onClose }: AddressSheetProps) {
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
   const hasText = addressText.trim() !== '';
 
-  // Editing the address or closing the sheet abandons the probe.
+  // Editing the address or closing the sheet discards the probe's result.
   useEffect(() => {
     if (!isProbing) return undefined;
-    let isAbandoned = false;
+    let isCancelled = false;
     engine.probeAddress(addressText).then(
       (peer) => {
-        if (!isAbandoned) onFoundRef.current(peer);
+        if (!isCancelled) onFoundRef.current(peer);
       },
       (error) => {
-        if (isAbandoned) return;
+        if (isCancelled) return;
         setErrorCode(getErrorCode(error));
         setIsProbing(false);
       },
     );
     return () => {
-      isAbandoned = true;
+      isCancelled = true;
     };
   }, [isProbing, addressText, engine, onFoundRef]);
 

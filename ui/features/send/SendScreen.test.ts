@@ -1,4 +1,4 @@
-import { neverSettle } from '@sidehop/dev/gallery/engine/scriptedEngine';
+import { createPendingPromise } from '@sidehop/dev/gallery/engine/scriptedEngine';
 import { createPermissions } from '@sidehop/dev/gallery/platformServices';
 import {
   createDiscoveredDevice,
@@ -49,7 +49,7 @@ describe('scanning', () => {
   it('does not report an interrupted scan as "No devices found"', async () => {
     const { engine } = await renderApp({
       ...SEND_STATES['send-first-scan'],
-      commands: () => ({ startScan: neverSettle }),
+      commands: () => ({ startScan: createPendingPromise }),
       steps: [openTab('Settings')],
     });
     await updateState(engine, { scan: { status: 'finished' } });

@@ -11,7 +11,7 @@ export function useScan(isNetworkUsable: boolean) {
   const { showError } = useToast();
   const status = useEngineState((state) => state.scan.status);
   const canScan = useIsFocused() && isNetworkUsable;
-  const couldScan = useRef(status === 'scanning');
+  const previousCanScan = useRef(status === 'scanning');
   const hasNoDevices = useEngineState((state) => state.discoveredDevices.length === 0);
   const [isInterrupted, setIsInterrupted] = useState(false);
 
@@ -24,13 +24,13 @@ export function useScan(isNetworkUsable: boolean) {
 
   useEffect(() => {
     // `idle` is the status at launch, and again after a change of network.
-    if (canScan && (status === 'idle' || !couldScan.current)) startScan();
-    if (!canScan && couldScan.current) {
+    if (canScan && (status === 'idle' || !previousCanScan.current)) startScan();
+    if (!canScan && previousCanScan.current) {
       // Probes would compete with a transfer for the network.
       engine.stopScan().catch(showError);
       setIsInterrupted(true);
     }
-    couldScan.current = canScan;
+    previousCanScan.current = canScan;
   }, [canScan, status, engine, startScan, showError]);
 
   useEffect(() => {

@@ -5,16 +5,16 @@ import { screen } from '@testing-library/react-native';
 import { JsStackNavigator } from '../../platform/JsStackNavigator';
 
 const error = new Error('The navigator crashes.');
-let isBroken;
+let shouldThrow;
 let consoleError;
 
 function StackNavigator(props) {
-  if (isBroken) throw error;
+  if (shouldThrow) throw error;
   return <JsStackNavigator {...props} />;
 }
 
 beforeEach(() => {
-  isBroken = true;
+  shouldThrow = true;
   consoleError = jest.spyOn(console, 'error').mockImplementation();
 });
 
@@ -28,7 +28,7 @@ it('reports an exception that is thrown while rendering', async () => {
 
 it('brings the app back on Restart', async () => {
   await renderApp({ services: { StackNavigator } });
-  isBroken = false;
+  shouldThrow = false;
 
   await performSteps(press('button', 'Restart'));
 

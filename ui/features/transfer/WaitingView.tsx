@@ -14,7 +14,7 @@ import { text } from '../../text';
 import { useLayout } from '../../theme';
 import { CancelFooter, type CancellableViewProps } from './CancelFooter';
 
-/** The receiver is asked to compare its copy with this one, and the tabs are out of reach. */
+/** The receiver must compare this device's fingerprint, and this screen covers the tabs. */
 function OwnFingerprint() {
   const fingerprint = useEngineState((state) => state.profile?.fingerprint);
   if (!fingerprint) return null;

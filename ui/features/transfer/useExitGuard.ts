@@ -32,7 +32,7 @@ export function useExitGuard({ id, status }: TransferState, onClose: () => void)
     });
   }, [hasEnded, isHiding, id, navigation, engine, setVisibleTransferId, showError]);
 
-  // The guard above must be lifted by a render before the screen can go.
+  // A render must disable the guard above before navigation can remove the screen.
   useEffect(() => {
     if (!isHiding) return;
     openTab();

@@ -25,7 +25,7 @@ export function WelcomeScreen() {
 
   async function completeWelcome() {
     setIsBusy(true);
-    // Send explains a denied permission, so no answer holds the user here.
+    // Continues whatever the permission's status: the Send screen explains a denial.
     await requestPermission().catch(showError);
     await engine.completeWelcome().catch(showError);
     setIsBusy(false);

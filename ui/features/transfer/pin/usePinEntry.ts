@@ -30,7 +30,7 @@ export function usePinEntry() {
       setRejectionCount((count) => count + 1);
       playHaptic?.('error');
     } else if (errorCode !== 'expired' && errorCode !== 'cancelled') {
-      // Those two end the transfer, whose summary explains them.
+      // `expired` and `cancelled` end the transfer, and its summary explains them.
       showError(error);
     }
   }

@@ -45,7 +45,7 @@ function ResultCounts({ transfer }: { transfer: TransferState }) {
 export function SummaryView({ transfer, onClose }: { transfer: Transfer; onClose: () => void }) {
   const { playHaptic } = usePlatformServices();
   const { icon, tone, ...heroText } = describeOutcome(transfer, usePeerName(transfer));
-  // An engine that stopped took its record of the files with it.
+  // The rows were in the memory of an engine that has exited.
   const hasFileResults = transfer.startedAt !== null && transfer.errorCode !== 'engine_unavailable';
   useAnnouncement(heroText.title, heroText.subtitle, heroText.message);
 

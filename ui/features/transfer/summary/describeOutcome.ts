@@ -53,7 +53,7 @@ function describeCompletion(transfer: TransferState, name: string): Outcome {
   };
 }
 
-/** The catalogue's next steps address the sender, so the receiver gets its own. */
+/** The messages in `text.errors` address the sender, so the receiver has its own. */
 function getNextStep({ direction }: TransferState, errorCode: ErrorCode, name: string): string {
   if (direction === 'send') return text.errors[errorCode].message;
   return errorCode === 'insufficient_storage' ? labels.freeUpSpace(name) : labels.askToResend(name);
